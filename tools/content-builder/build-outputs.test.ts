@@ -73,6 +73,17 @@ it('records the other outputs when one fails', async () => {
   expect(Object.keys(readManifest(rootDirectory))).toEqual([DOG.path]);
 });
 
+it('saves the manifest before a long build ends', async () => {
+  let savedCount = 0;
+  const outputs = Array.from({ length: 30 }, (_, index) => createOutput(`card-${index}`));
+  const readSavedCount = (outputPath: string) => {
+    savedCount = Object.keys(readManifest(rootDirectory)).length;
+    return DOG.build(outputPath);
+  };
+  await build([...outputs, { ...DOG, build: readSavedCount }]);
+  expect(savedCount).toBeGreaterThan(0);
+});
+
 it('deletes the file of a removed card', async () => {
   await build([DOG, CAT]);
   await removeStaleFiles([DOG], rootDirectory);

@@ -9,6 +9,9 @@ import { listBuiltFiles } from './list-built-files';
 import { isUpToDate, type Manifest, readManifest, writeManifest } from './manifest';
 import type { Output } from './plan-outputs';
 
+/** The manifest is saved after this many files, so that an interrupted build resumes. */
+const CHECKPOINT_INTERVAL = 25;
+
 interface BuildOptions {
   rootDirectory: string;
   concurrency: number;
@@ -38,6 +41,7 @@ export async function buildOutputs(outputs: Output[], options: BuildOptions): Pr
       manifest[output.path] = await buildOutput(output, rootDirectory);
       builtCount += 1;
       reportProgress(`[${index + 1}/${outputs.length}] ${output.path}`);
+      if (builtCount % CHECKPOINT_INTERVAL === 0) await writeManifest(rootDirectory, manifest);
     } catch (error) {
       problems.push(`${output.label}: ${getErrorMessage(error)}`);
     }
