@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Services } from '../../services/services';
+import { deviceSystem } from './device-system';
+import { expoAudioOutput } from './expo-audio-output';
+import { expoFileStore } from './expo-file-store';
+import { expoMicrophone } from './expo-microphone';
+import { createExpoPhotoPicker } from './expo-photo-picker';
+
+export function createDeviceServices(): Services {
+  return {
+    storage: AsyncStorage,
+    files: expoFileStore,
+    audioOutput: expoAudioOutput,
+    microphone: expoMicrophone,
+    photoPicker: createExpoPhotoPicker(expoFileStore),
+    system: deviceSystem,
+  };
+}
