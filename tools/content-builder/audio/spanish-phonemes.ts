@@ -14,7 +14,7 @@ const SPELLING_RULES: [pattern: RegExp, phonemes: string[]][] = [
   [/y/y, ['i']],
   [/rr|(?<=^|[lns])r/y, ['rr']],
   [/qu|c(?![eiéí])/y, ['k']],
-  [/[cz]|^x/y, ['s']],
+  [/sc(?=[eiéí])|[cz]|^x/y, ['s']],
   [/x/y, ['k', 's']],
   [/gu(?=[eiéí])/y, ['g']],
   [/j|g(?=[eiéí])/y, [VELAR_FRICATIVE]],
