@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { LANGUAGES, type Language } from './language';
+
+export const MIN_AUTO_FORWARD_SEC = 3;
+export const MAX_AUTO_FORWARD_SEC = 15;
+
+export interface Settings {
+  language: Language;
+  voiceOn: boolean;
+  animalSoundOn: boolean;
+  effectsOn: boolean;
+  flipSoundOn: boolean;
+  autoForward: boolean;
+  autoForwardSec: number;
+  showRecordButton: boolean;
+}
+
+/** Returns valid settings for any `value`: each missing or invalid field takes its default. */
+export function parseSettings(value: unknown, defaultLanguage: Language): Settings {
+  const schema = z.object({
+    language: z.enum(LANGUAGES).catch(defaultLanguage),
+    voiceOn: z.boolean().catch(true),
+    animalSoundOn: z.boolean().catch(true),
+    effectsOn: z.boolean().catch(true),
+    flipSoundOn: z.boolean().catch(true),
+    autoForward: z.boolean().catch(false),
+    autoForwardSec: z.int().min(MIN_AUTO_FORWARD_SEC).max(MAX_AUTO_FORWARD_SEC).catch(6),
+    showRecordButton: z.boolean().catch(false),
+  });
+  return schema.safeParse(value).data ?? schema.parse({});
+}

@@ -1,0 +1,35 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { CARDS } from '../data/generated/catalog';
+import type { CustomCard } from '../domain/custom-card';
+import type { CardCollection } from '../domain/deck-order';
+import type { LibraryCard } from '../domain/library-card';
+import type { StoredPhoto } from '../domain/photo';
+
+interface CardLists {
+  /** Newest first. */
+  customCards: readonly CustomCard[];
+  cards: readonly LibraryCard[];
+  cardsById: ReadonlyMap<string, LibraryCard>;
+}
+
+/** The built-in cards and the family's changes to them. */
+export interface LibraryState extends CardLists, CardCollection {
+  isLoaded: boolean;
+  photoOverrides: Readonly<Record<string, StoredPhoto>>;
+  unreadableCardCount: number;
+}
+
+export function buildCardLists(customCards: readonly CustomCard[]): CardLists {
+  const cards = [...customCards, ...CARDS];
+  return { customCards, cards, cardsById: new Map(cards.map((card) => [card.id, card])) };
+}
+
+export function createLibraryStore(): StoreApi<LibraryState> {
+  return createStore<LibraryState>(() => ({
+    ...buildCardLists([]),
+    isLoaded: false,
+    hiddenCardIds: new Set(),
+    photoOverrides: {},
+    unreadableCardCount: 0,
+  }));
+}

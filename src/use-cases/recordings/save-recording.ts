@@ -1,0 +1,54 @@
+import { writeFileSafely } from '../../data/safe-file';
+import type { Problem } from '../../domain/problem';
+import {
+  getCorruptRecordingPath,
+  getRecordingPath,
+  type DraftRecording,
+  type VoiceRecording,
+} from '../../domain/recording';
+import type { AppContext } from '../app-context';
+import { discardDraft, runSaveTask } from '../storage-task';
+
+/** Replaces any earlier recording of the card. On failure, that one and the draft are kept. */
+export function saveRecording(
+  context: AppContext,
+  cardId: string,
+  draft: DraftRecording,
+): Promise<Problem | null> {
+  return runSaveTask(context, async () => {
+    await writeRecording(context, cardId, draft);
+    await context.services.files.deleteFile(getCorruptRecordingPath(cardId)).catch(console.warn);
+    discardDraft(context, draft);
+  });
+}
+
+/** Writes the file and its index entry. The caller holds the storage queue. */
+export async function writeRecording(
+  context: AppContext,
+  cardId: string,
+  draft: DraftRecording,
+): Promise<void> {
+  const fileUri = getRecordingPath(cardId);
+  await writeFileSafely(context.services.files, {
+    sourceUri: draft.uri,
+    path: fileUri,
+    commit: () =>
+      // Dated after the file is written: a file newer than its entry marks the entry as stale.
+      addIndexEntry(context, {
+        cardId,
+        fileUri,
+        durationMs: draft.durationMs,
+        createdAt: new Date().toISOString(),
+      }),
+  });
+}
+
+async function addIndexEntry(context: AppContext, recording: VoiceRecording): Promise<void> {
+  await context.repositories.recordingIndex.update((entries) => [
+    ...entries.filter((entry) => entry.cardId !== recording.cardId),
+    recording,
+  ]);
+  context.stores.recordings.setState(({ recordings }) => ({
+    recordings: new Map(recordings).set(recording.cardId, recording),
+  }));
+}
