@@ -1,0 +1,1 @@
+export { DraftRecordingScreen as default } from '../../../src/screens/draft-recording-screen';

@@ -1,0 +1,1 @@
+export { RecordDeckPickerScreen as default } from '../../../src/screens/record-deck-picker-screen';

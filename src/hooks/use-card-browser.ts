@@ -1,0 +1,32 @@
+import { useMemo, useState } from 'react';
+import { buildSearchIndex, searchCards } from '../domain/card-search';
+import type { FixedDeckId } from '../domain/deck';
+import type { LibraryCard } from '../domain/library-card';
+import { useLibrary } from './use-library';
+
+export interface CardBrowser {
+  query: string;
+  deckId: FixedDeckId;
+  isSearching: boolean;
+  /** The matches in every deck while searching, otherwise the cards of `deckId`. */
+  cards: LibraryCard[];
+  setQuery: (query: string) => void;
+  setDeckId: (deckId: FixedDeckId) => void;
+}
+
+export function useCardBrowser(): CardBrowser {
+  const allCards = useLibrary((library) => library.cards);
+  const [query, setQuery] = useState('');
+  const [deckId, setDeckId] = useState<FixedDeckId>('animals');
+  const isSearching = query.trim() !== '';
+
+  const searchIndex = useMemo(() => buildSearchIndex(allCards), [allCards]);
+  const cards = useMemo(
+    () =>
+      isSearching
+        ? searchCards(searchIndex, query)
+        : allCards.filter((card) => card.deckId === deckId),
+    [allCards, deckId, isSearching, query, searchIndex],
+  );
+  return { query, deckId, isSearching, cards, setQuery, setDeckId };
+}

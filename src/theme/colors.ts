@@ -1,0 +1,20 @@
+export const colors = {
+  background: '#F5F6FA',
+  surface: '#FFFFFF',
+  border: '#E9EAF0',
+  inactive: '#D9DBE3',
+  text: '#202228',
+  textSecondary: '#666A74',
+  accent: '#6D70E8',
+  /** The accent behind white text, or as text. */
+  accentStrong: '#5558D9',
+  accentSoft: '#EBECFF',
+  recording: '#EF7058',
+  recordingSoft: '#FBDDD7',
+  destructive: '#B93E29',
+  destructiveSoft: '#FFE9E3',
+  warning: '#7A4E06',
+  warningSoft: '#FFF1D2',
+  recordingIndicator: '#2FA866',
+  backdrop: 'rgba(20, 21, 26, 0.5)',
+} as const;
