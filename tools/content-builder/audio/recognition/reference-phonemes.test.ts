@@ -30,6 +30,6 @@ describe('listReferencePhonemes', () => {
   });
 
   it('maps Spanish phones to the nearest English phonemes', () => {
-    expect(listReferencePhonemes([{ text: 'leche' }], 'es', DICTIONARY)).toEqual(['L EH CH EH']);
+    expect(listReferencePhonemes([{ text: 'leche' }], 'es', DICTIONARY)).toEqual(['L EY CH EY']);
   });
 });

@@ -12,7 +12,7 @@ export type Dictionary = Map<string, string[]>;
 /** The nearest English phonemes. Every other Spanish phone is its own name in upper case. */
 const SPANISH_PHONES: Partial<Record<string, string>> = {
   a1: 'AA',
-  e1: 'EH',
+  e1: 'EY',
   i: 'IY',
   i1: 'IY',
   o1: 'OW',
