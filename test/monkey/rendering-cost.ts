@@ -1,0 +1,13 @@
+// Its mock installs a `requestAnimationFrame`, so it must load before the replacement below.
+import 'react-native-worklets';
+
+const FRAME_MS = 16;
+
+/** Removes two costs that a phone does not have. Together they double the time of a run. */
+export function reduceRenderingCost() {
+  // The mock runs a frame each millisecond. Reanimated keeps a reference, so this is not a spy.
+  globalThis.requestAnimationFrame = (callback) =>
+    Number(setTimeout(() => callback(performance.now()), FRAME_MS));
+  // React's development build captures a stack trace for each element that it creates.
+  jest.replaceProperty(Error, 'stackTraceLimit', 0);
+}
