@@ -5,7 +5,12 @@ import { runProgram } from '../run-program';
 import { SAMPLE_RATE, type Samples } from './samples';
 
 const RAW_FORMAT = ['-f', 'f32le', '-ar', String(SAMPLE_RATE), '-ac', '1'];
-const AAC_FORMAT = ['-c:a', 'aac', '-b:a', '64k', '-fflags', '+bitexact', '-flags:a', '+bitexact'];
+const AAC_FORMAT = [
+  ['-c:a', 'aac', '-b:a', '64k'],
+  // At this bit rate the default coder adds clicks, which can exceed the peak limit.
+  ['-aac_coder', 'fast', '-aac_tns', '0', '-aac_pns', '0'],
+  ['-fflags', '+bitexact', '-flags:a', '+bitexact'],
+].flat();
 // EBU R128 measures 400 ms blocks, which is longer than some clips, so the clip is looped.
 const LOUDNESS_FILTER = 'aloop=loop=7:size=2000000,ebur128=framelog=verbose';
 

@@ -31,10 +31,15 @@ export function sliceSamples(samples: Samples, range: TimeRange): Samples {
 
 /** Concatenates `segments`, with `gapSeconds` of silence between neighbors. */
 export function joinSamples(segments: Samples[], gapSeconds = 0): Samples {
-  const gap = [...createSilence(gapSeconds)];
-  return Float32Array.from(
-    segments.flatMap((segment, index) => (index === 0 ? [...segment] : [...gap, ...segment])),
-  );
+  const gapCount = toSampleCount(gapSeconds);
+  const totalCount = segments.reduce((sum, segment) => sum + gapCount + segment.length, -gapCount);
+  const result = new Float32Array(totalCount);
+  let offset = 0;
+  for (const segment of segments) {
+    result.set(segment, offset);
+    offset += segment.length + gapCount;
+  }
+  return result;
 }
 
 export function applyGain(samples: Samples, gainDb: number): Samples {

@@ -5,10 +5,12 @@ import path from 'node:path';
 import type { Language } from '../../../src/domain/language';
 import { type Utterance, writeLabels } from './festival-labels';
 import { decodeAudio } from './ffmpeg';
-import { runHtsEngine, type TimedPhone } from './hts-engine';
+import { runHtsEngine } from './hts-engine';
+import { applyPitchContour } from './pitch-contour';
 import { listPhones } from './pronunciation';
 import { applyFades, getDurationSeconds, type Samples, sliceSamples } from './samples';
 import { VELAR_FRICATIVE } from './spanish-phonemes';
+import type { TimedPhone } from './timed-phone';
 import { replaceStopWithFricative } from './velar-fricative';
 import { VOICES } from './voices';
 
@@ -46,7 +48,8 @@ export async function synthesizeSpeech(utterance: Utterance, language: Language)
     const labelPath = path.join(directory, 'context.lab');
     const wavePath = path.join(directory, 'speech.wav');
     await writeLabels(utterance, language, labelPath);
-    const phones = await runHtsEngine(voice.modelPath, labelPath, wavePath);
+    const phones = await runHtsEngine(voice, labelPath, wavePath);
+    if (voice.isMonotone) await applyPitchContour(wavePath, phones);
     const samples = await decodeAudio(wavePath, `aformat=flt,${voice.equalizer}`);
     return editSpeech(samples, phones, findFricativeStops(utterance, phones));
   } finally {

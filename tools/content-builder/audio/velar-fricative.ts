@@ -21,9 +21,13 @@ const RMS_BELOW_SPEECH_PEAK_DB = 19;
 
 /** Returns the samples of the convolution for which `kernel` lies wholly inside `signal`. */
 function convolve(signal: Samples, kernel: Samples): Samples {
-  return Float32Array.from({ length: signal.length - kernel.length + 1 }, (_, index) =>
-    kernel.reduce((sum, tap, offset) => sum + tap * (signal[index + offset] ?? 0), 0),
-  );
+  return Float32Array.from({ length: signal.length - kernel.length + 1 }, (_, index) => {
+    let sum = 0;
+    for (let offset = 0; offset < kernel.length; offset++) {
+      sum += (kernel[offset] ?? 0) * (signal[index + offset] ?? 0);
+    }
+    return sum;
+  });
 }
 
 function applyHannWindow(samples: Samples): Samples {
