@@ -16,10 +16,20 @@ const HERMES_MISSING_PROPERTIES = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '.cache/', 'android/', 'ios/', 'src/data/generated/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '.cache/',
+    'android/',
+    'ios/',
+    'test-results/',
+    'src/data/generated/',
+  ]),
   expoConfig,
+  // fast-check and typescript-eslint document their default export.
+  { rules: { 'import/no-named-as-default-member': 'off' } },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     extends: [tseslint.configs.strictTypeChecked, tseslint.configs.stylisticTypeChecked],
     languageOptions: {
       parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },

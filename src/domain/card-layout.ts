@@ -4,8 +4,11 @@ import { PHOTO_ASPECT_RATIO, type Size } from './photo';
 export const CARD_PADDING = 8;
 
 /** The largest share of the card's length that the photo takes. The rest is for the word. */
-const MAX_PORTRAIT_PHOTO_SHARE = 0.76;
+const MAX_PORTRAIT_PHOTO_SHARE = 0.74;
 const MAX_LANDSCAPE_PHOTO_SHARE = 0.5;
+
+/** On a very tall screen the card stops growing, so that the word stays near its photo. */
+const MAX_CAPTION_TO_PHOTO_RATIO = 0.56;
 
 export interface CardLayout {
   direction: 'column' | 'row';
@@ -30,11 +33,17 @@ export function calculateCardLayout(stage: Size): CardLayout {
   }
 
   const photo = fitPhoto(innerWidth, innerHeight * MAX_PORTRAIT_PHOTO_SHARE);
+  const captionHeight = Math.floor(
+    Math.min(innerHeight - photo.height, photo.height * MAX_CAPTION_TO_PHOTO_RATIO),
+  );
   return {
     direction: 'column',
-    card: { width: photo.width + 2 * CARD_PADDING, height: stage.height },
+    card: {
+      width: photo.width + 2 * CARD_PADDING,
+      height: photo.height + captionHeight + 2 * CARD_PADDING,
+    },
     photo,
-    caption: { width: photo.width, height: innerHeight - photo.height },
+    caption: { width: photo.width, height: captionHeight },
   };
 }
 

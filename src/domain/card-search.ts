@@ -1,7 +1,10 @@
-import { isCustomCard, type LibraryCard } from './library-card';
+import type { Language } from './language';
+import { getCardWord, isCustomCard, type LibraryCard } from './library-card';
 
 export interface SearchEntry {
   card: LibraryCard;
+  /** The word that the grid shows. */
+  shownTerm: string;
   terms: string[];
 }
 
@@ -17,21 +20,28 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
-export function buildSearchIndex(cards: readonly LibraryCard[]): SearchEntry[] {
-  return cards.map((card) => ({ card, terms: listTerms(card).map(normalizeSearchText) }));
+export function buildSearchIndex(cards: readonly LibraryCard[], language: Language): SearchEntry[] {
+  return cards.map((card) => ({
+    card,
+    shownTerm: normalizeSearchText(getCardWord(card, language)),
+    terms: listTerms(card).map(normalizeSearchText),
+  }));
 }
 
-/** Returns the cards that match in either language: exact matches, then prefixes, then the rest. */
+/** Returns the cards that match in either language, best match first. */
 export function searchCards(index: readonly SearchEntry[], query: string): LibraryCard[] {
   const text = normalizeSearchText(query);
-  const matches = index.filter((entry) => entry.terms.some((term) => term.includes(text)));
-  const getRank = ({ terms }: SearchEntry): number => {
-    if (terms.includes(text)) return 0;
-    return terms.some((term) => term.startsWith(text)) ? 1 : 2;
-  };
-  return [0, 1, 2].flatMap((rank) =>
-    matches.filter((entry) => getRank(entry) === rank).map((entry) => entry.card),
-  );
+  return index
+    .filter((entry) => entry.terms.some((term) => term.includes(text)))
+    .map((entry) => ({ card: entry.card, rank: rankMatch(entry, text) }))
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ card }) => card);
+}
+
+function rankMatch({ shownTerm, terms }: SearchEntry, text: string): number {
+  if (terms.includes(text)) return 0;
+  if (shownTerm.startsWith(text)) return 1;
+  return shownTerm.includes(text) ? 2 : 3;
 }
 
 function listTerms(card: LibraryCard): string[] {

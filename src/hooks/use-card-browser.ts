@@ -3,6 +3,7 @@ import { buildSearchIndex, searchCards } from '../domain/card-search';
 import type { FixedDeckId } from '../domain/deck';
 import type { LibraryCard } from '../domain/library-card';
 import { useLibrary } from './use-library';
+import { useLanguage } from './use-settings';
 
 export interface CardBrowser {
   query: string;
@@ -16,11 +17,12 @@ export interface CardBrowser {
 
 export function useCardBrowser(): CardBrowser {
   const allCards = useLibrary((library) => library.cards);
+  const language = useLanguage();
   const [query, setQuery] = useState('');
   const [deckId, setDeckId] = useState<FixedDeckId>('animals');
   const isSearching = query.trim() !== '';
 
-  const searchIndex = useMemo(() => buildSearchIndex(allCards), [allCards]);
+  const searchIndex = useMemo(() => buildSearchIndex(allCards, language), [allCards, language]);
   const cards = useMemo(
     () =>
       isSearching

@@ -16,6 +16,7 @@ import {
   releasePointer,
   removePointer,
   type TouchAction,
+  type TouchTracker,
 } from '../domain/touch-tracker';
 import { FLIP_DURATION_MS, type ViewerSession } from '../use-cases/playback/viewer-session';
 
@@ -51,50 +52,67 @@ export function useCardGesture(session: ViewerSession, cardWidth: number): CardG
     });
   }, [animatedPosition, restPosition, session]);
 
-  const gesture = useMemo(() => {
-    const runAction = (action: TouchAction): void => {
-      if (action === 'tap') session.replay();
-      else session.turnCard(action === 'next' ? 1 : -1);
-    };
-    const settleCard = (): void => {
-      'worklet';
-      animatedPosition.set(withTiming(restPosition.get(), FLIP_TIMING));
-    };
-
-    return Gesture.Manual()
-      .withTestId('card-gesture')
-      .onTouchesDown((event) => {
-        for (const touch of event.changedTouches) {
-          tracker.set(addPointer(tracker.get(), touch, Date.now()));
-        }
-      })
-      .onTouchesMove((event) => {
-        const previousDistance = getDragDistance(tracker.get());
-        for (const touch of event.changedTouches) tracker.set(movePointer(tracker.get(), touch));
-        const distance = getDragDistance(tracker.get());
-        // An ignored pointer that moves must not interrupt a running flip.
-        if (distance === previousDistance) return;
-        const turn = Math.max(-MAX_DRAG_TURN, Math.min(MAX_DRAG_TURN, distance / cardWidth));
-        animatedPosition.set(restPosition.get() - turn);
-      })
-      .onTouchesUp((event, manager) => {
-        let hasTurned = false;
-        for (const touch of event.changedTouches) {
-          const release = releasePointer(tracker.get(), touch);
-          tracker.set(release.tracker);
-          if (release.action !== null) scheduleOnRN(runAction, release.action);
-          hasTurned ||= release.action === 'next' || release.action === 'previous';
-        }
-        if (!hasTurned) settleCard();
-        if (event.numberOfTouches === 0) manager.end();
-      })
-      .onTouchesCancelled((event) => {
-        for (const touch of event.changedTouches) {
-          tracker.set(removePointer(tracker.get(), touch.id));
-        }
-        settleCard();
-      });
-  }, [animatedPosition, cardWidth, restPosition, session, tracker]);
+  const gesture = useMemo(
+    () => createGesture(session, cardWidth, { tracker, restPosition, animatedPosition }),
+    [animatedPosition, cardWidth, restPosition, session, tracker],
+  );
 
   return { gesture, animatedPosition };
+}
+
+interface GestureValues {
+  tracker: SharedValue<TouchTracker>;
+  /** The session's position, readable on the UI thread. */
+  restPosition: SharedValue<number>;
+  animatedPosition: SharedValue<number>;
+}
+
+function createGesture(
+  session: ViewerSession,
+  cardWidth: number,
+  values: GestureValues,
+): ManualGesture {
+  const { tracker, restPosition, animatedPosition } = values;
+  const runAction = (action: TouchAction): void => {
+    if (action === 'tap') session.replay();
+    else session.turnCard(action === 'next' ? 1 : -1);
+  };
+  const settleCard = (): void => {
+    'worklet';
+    animatedPosition.set(withTiming(restPosition.get(), FLIP_TIMING));
+  };
+
+  return Gesture.Manual()
+    .withTestId('card-gesture')
+    .onTouchesDown((event) => {
+      for (const touch of event.changedTouches) {
+        tracker.set(addPointer(tracker.get(), touch, Date.now()));
+      }
+    })
+    .onTouchesMove((event) => {
+      const previousDistance = getDragDistance(tracker.get());
+      for (const touch of event.changedTouches) tracker.set(movePointer(tracker.get(), touch));
+      const distance = getDragDistance(tracker.get());
+      // An ignored pointer that moves must not interrupt a running flip.
+      if (distance === previousDistance) return;
+      const turn = Math.max(-MAX_DRAG_TURN, Math.min(MAX_DRAG_TURN, distance / cardWidth));
+      animatedPosition.set(restPosition.get() - turn);
+    })
+    .onTouchesUp((event, manager) => {
+      let hasTurned = false;
+      for (const touch of event.changedTouches) {
+        const release = releasePointer(tracker.get(), touch);
+        tracker.set(release.tracker);
+        if (release.action !== null) scheduleOnRN(runAction, release.action);
+        hasTurned ||= release.action === 'next' || release.action === 'previous';
+      }
+      if (!hasTurned) settleCard();
+      if (event.numberOfTouches === 0) manager.end();
+    })
+    .onTouchesCancelled((event) => {
+      for (const touch of event.changedTouches) {
+        tracker.set(removePointer(tracker.get(), touch.id));
+      }
+      settleCard();
+    });
 }

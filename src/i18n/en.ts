@@ -48,7 +48,8 @@ export const en = {
     backspace: 'Delete last digit',
     formatAnswer: (answer: string): string => `Your answer: ${answer || 'empty'}`,
     lockoutTitle: 'Let’s take a break',
-    formatLockout: (seconds: number): string => `Three wrong answers. Try again in ${seconds} s.`,
+    formatLockout: (seconds: number): string =>
+      `Three wrong answers. Try again in ${seconds}\u00A0s.`,
   },
   settings: {
     title: 'Settings',
@@ -124,6 +125,7 @@ export const en = {
   cards: {
     title: 'Cards',
     search: 'Search in English or Spanish',
+    searchPlaceholder: 'Search for a word',
     clearSearch: 'Clear search',
     noResultsTitle: 'No card has that word',
     noResultsBody: 'Check the spelling, or add it with your own photo and voice.',

@@ -47,7 +47,7 @@ export const es: Messages = {
     backspace: 'Borrar el último dígito',
     formatAnswer: (answer) => `Tu respuesta: ${answer || 'vacía'}`,
     lockoutTitle: 'Hagamos una pausa',
-    formatLockout: (seconds) => `Tres respuestas incorrectas. Inténtalo en ${seconds} s.`,
+    formatLockout: (seconds) => `Tres respuestas incorrectas. Inténtalo en ${seconds}\u00A0s.`,
   },
   settings: {
     title: 'Ajustes',
@@ -123,6 +123,7 @@ export const es: Messages = {
   cards: {
     title: 'Tarjetas',
     search: 'Busca en español o inglés',
+    searchPlaceholder: 'Busca una palabra',
     clearSearch: 'Borrar la búsqueda',
     noResultsTitle: 'Ninguna tarjeta tiene esa palabra',
     noResultsBody: 'Revisa cómo se escribe, o agrégala con tu foto y tu voz.',

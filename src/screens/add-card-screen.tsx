@@ -69,8 +69,9 @@ export function AddCardScreen(): ReactElement {
           errors={form.wordErrors}
           hasSubmitted={form.hasSubmitted}
           onChange={form.changeDetails}
-        />
-        <DraftMediaFields form={form} />
+        >
+          <DraftMediaFields form={form} />
+        </CardDetailFields>
         {(draft.photo !== null || draft.recording !== null) && (
           <RowGroup>
             <ConfirmedActionRow

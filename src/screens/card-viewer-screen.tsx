@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeArea } from '../components/ui/safe-area';
 import { CardStage } from '../components/viewer/card-stage';
 import { VIEWER_HEADER_HEIGHT, ViewerHeader } from '../components/viewer/viewer-header';
 import { findDeck } from '../data/decks';
@@ -33,10 +33,10 @@ function DeckViewer({ deck }: { deck: Deck }): ReactElement {
     height: height - VIEWER_HEADER_HEIGHT - spacing.xxl,
   };
   return (
-    <SafeAreaView style={styles.screen}>
+    <SafeArea>
       <ViewerHeader session={session} color={deckColors[deck.id].text} />
       <CardStage session={session} size={stageSize} />
-    </SafeAreaView>
+    </SafeArea>
   );
 }
 

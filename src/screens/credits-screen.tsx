@@ -3,9 +3,11 @@ import { FlatList } from 'react-native';
 import { pageContentStyle, PageHeader, ParentPage } from '../components/ui/parent-page';
 import { RowContent } from '../components/ui/row-content';
 import { GroupedRow } from '../components/ui/row-group';
-import { CREDITS } from '../data/generated/credits';
+import { CREDITS, LICENSES } from '../data/generated/credits';
 import type { Credit } from '../domain/credit';
 import { useLanguage, useMessages } from '../hooks/use-settings';
+
+const LICENSE_NAMES = new Map(LICENSES.map(({ id, name }) => [id, name]));
 
 export function CreditsScreen(): ReactElement {
   const { about } = useMessages();
@@ -13,7 +15,7 @@ export function CreditsScreen(): ReactElement {
 
   const formatDetail = (credit: Credit): string =>
     [
-      `${credit.author ?? about.unknownAuthor} · ${credit.licenseId}`,
+      `${credit.author ?? about.unknownAuthor} · ${LICENSE_NAMES.get(credit.licenseId) ?? credit.licenseId}`,
       credit.sourceUrl ?? credit.packageName,
     ].join('\n');
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { DeckTile } from '../components/home/deck-tile';
 import { ChildText } from '../components/ui/child-text';
 import { RoundButton } from '../components/ui/round-button';
+import { SafeArea } from '../components/ui/safe-area';
 import { DECKS } from '../data/generated/catalog';
 import { calculateWordFontSize } from '../domain/word-fit';
 import { useDeckTitles } from '../hooks/use-library';
@@ -40,7 +40,7 @@ export function HomeScreen(): ReactElement {
   );
 
   return (
-    <SafeAreaView style={styles.screen}>
+    <SafeArea>
       <View style={[styles.content, { gap, paddingHorizontal: padding, paddingTop: padding / 2 }]}>
         <View style={styles.header}>
           <ChildText fontSize={isTablet ? 40 : 30} color={colors.accentStrong}>
@@ -72,13 +72,12 @@ export function HomeScreen(): ReactElement {
           </View>
         ))}
       </View>
-    </SafeAreaView>
+    </SafeArea>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { backgroundColor: colors.background, flex: 1 },
-  content: { flex: 1, paddingBottom: spacing.xxl },
+  content: { flex: 1, paddingBottom: spacing.xl },
   header: {
     alignItems: 'center',
     flexDirection: 'row',

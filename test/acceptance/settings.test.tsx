@@ -94,7 +94,9 @@ describe('About', () => {
 
   it('lists the credits', async () => {
     await pressButton('Credits');
-    expect(screen.getAllByText(CREDITS[0]!.licenseId, { exact: false })).not.toHaveLength(0);
+    const { titleEn, author } = CREDITS.find((credit) => credit.author !== null)!;
+    expect(screen.getByText(`Photo: ${titleEn}`)).toBeOnTheScreen();
+    expect(screen.getAllByText(author!, { exact: false })).not.toHaveLength(0);
   });
 
   it('shows the text of a license', async () => {

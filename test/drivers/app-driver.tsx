@@ -51,7 +51,7 @@ export function findButton(name: string | RegExp) {
   return screen.queryByRole('button', { name });
 }
 
-export async function pressElement(element: ReturnType<typeof getButton>) {
+async function pressElement(element: ReturnType<typeof getButton>) {
   fireEvent.press(element);
   await advanceTime(0);
 }

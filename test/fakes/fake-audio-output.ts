@@ -9,7 +9,7 @@ import type { FakeDisk } from './fake-disk';
 import { readM4aLabel } from './m4a';
 
 export const VOICE_MS = 800;
-export const SOUND_MS = 1000;
+const SOUND_MS = 1000;
 const FLIP_MS = 200;
 
 interface LoadedClip {

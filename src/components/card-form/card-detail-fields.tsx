@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CUSTOMIZABLE_DECK_IDS, type WordErrors } from '../../domain/custom-card';
 import type { Language } from '../../domain/language';
@@ -20,6 +20,8 @@ interface CardDetailFieldsProps {
   /** The "empty" error waits for this, so that a new form does not open with an error. */
   hasSubmitted: boolean;
   onChange: (change: Partial<CustomCardDetails>) => void;
+  /** Further required fields, which come before the optional word. */
+  children?: ReactNode;
 }
 
 /** The word in the current language, the optional word in the other, and the deck. */
@@ -66,6 +68,7 @@ export function CardDetailFields(props: CardDetailFieldsProps): ReactElement {
   return (
     <>
       {renderWordField(currentLanguage)}
+      {props.children}
       {renderWordField(currentLanguage === 'en' ? 'es' : 'en')}
       <RowGroup title={cardForm.deck}>
         <SegmentedControl

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PHOTO_ASPECT_RATIO } from '../../domain/photo';
+import { PHOTO_ASPECT_RATIO, type Size } from '../../domain/photo';
 import { calculateWordFontSize } from '../../domain/word-fit';
 import type { CardAppearance } from '../../hooks/use-card-appearance';
 import { colors } from '../../theme/colors';
@@ -9,6 +9,10 @@ import { ChildText } from '../ui/child-text';
 import { PhotoFrame } from './photo-frame';
 
 const CAPTION_SHARE = 0.2;
+/** In a lower card the word would be too small below the photo, so it goes beside it. */
+const MIN_UPRIGHT_HEIGHT = 190;
+const SIDEWAYS_WIDTH = 286;
+const MAX_FONT_SIZE = 40;
 
 interface CardPreviewProps {
   appearance: CardAppearance;
@@ -17,20 +21,23 @@ interface CardPreviewProps {
 
 /** A small card on a parent screen. */
 export function CardPreview({ appearance, height }: CardPreviewProps): ReactElement {
-  const { word } = appearance;
-  const captionHeight = Math.round(height * CAPTION_SHARE);
-  const photoHeight = height - captionHeight;
-  const width = Math.round(photoHeight * PHOTO_ASPECT_RATIO);
-  const fontSize = calculateWordFontSize(word, {
-    width: width - spacing.md,
-    height: captionHeight - spacing.xs,
-    maxFontSize: captionHeight * 0.56,
+  const isUpright = height >= MIN_UPRIGHT_HEIGHT;
+  const photoHeight = isUpright ? Math.round(height * (1 - CAPTION_SHARE)) : height;
+  const photo: Size = { width: Math.round(photoHeight * PHOTO_ASPECT_RATIO), height: photoHeight };
+  const caption: Size = isUpright
+    ? { width: photo.width, height: height - photo.height }
+    : { width: SIDEWAYS_WIDTH - photo.width, height };
+  const fontSize = calculateWordFontSize(appearance.word, {
+    width: caption.width - spacing.lg,
+    height: caption.height - spacing.sm,
+    maxFontSize: Math.min(MAX_FONT_SIZE, caption.height * 0.56),
   });
+
   return (
-    <View style={styles.card}>
-      <PhotoFrame appearance={appearance} style={{ width, height: photoHeight }} />
-      <View style={[styles.caption, { width, height: captionHeight }]}>
-        <ChildText fontSize={fontSize}>{word}</ChildText>
+    <View style={[styles.card, { flexDirection: isUpright ? 'column' : 'row' }]}>
+      <PhotoFrame appearance={appearance} style={photo} />
+      <View style={[styles.caption, caption]}>
+        <ChildText fontSize={fontSize}>{appearance.word}</ChildText>
       </View>
     </View>
   );
@@ -45,5 +52,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden',
   },
-  caption: { justifyContent: 'center' },
+  caption: { justifyContent: 'center', paddingHorizontal: spacing.sm },
 });

@@ -16,7 +16,7 @@ export function SearchField({ query, onChange }: SearchFieldProps): ReactElement
     <TextField
       role="searchbox"
       aria-label={cards.search}
-      placeholder={cards.search}
+      placeholder={cards.searchPlaceholder}
       autoCorrect={false}
       enterKeyHint="search"
       value={query}

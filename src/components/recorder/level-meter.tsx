@@ -36,10 +36,10 @@ export function LevelMeter(props: LevelMeterProps): ReactElement {
         style={[styles.bars, { height: props.height }]}
       >
         {BAR_INDEXES.map((index) => {
-          const level = levels[index];
           // Squaring keeps room noise low beside speech.
-          const height = Math.max(BAR_WIDTH, (level ?? 0) ** 2 * props.height);
-          const backgroundColor = level === undefined ? colors.inactive : barColor;
+          const height = Math.max(BAR_WIDTH, (levels[index] ?? 0) ** 2 * props.height);
+          const isReached = index / METER_BAR_COUNT < props.durationMs / MAX_RECORDING_MS;
+          const backgroundColor = isReached ? barColor : colors.inactive;
           return <View key={index} style={[styles.bar, { backgroundColor, height }]} />;
         })}
       </View>
@@ -52,7 +52,7 @@ export function LevelMeter(props: LevelMeterProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  meter: { alignSelf: 'center', gap: spacing.xs, maxWidth: 320, width: '100%' },
+  meter: { alignSelf: 'center', gap: spacing.sm, maxWidth: 320, width: '100%' },
   bars: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
   bar: { borderRadius: radius.full, width: BAR_WIDTH },
   timer: { fontVariant: ['tabular-nums'] },

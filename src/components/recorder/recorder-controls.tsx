@@ -4,18 +4,16 @@ import { useMessages } from '../../hooks/use-settings';
 import { colors } from '../../theme/colors';
 import { shadows } from '../../theme/shadows';
 import { radius, spacing } from '../../theme/spacing';
-import type { RecorderStatus } from '../../use-cases/recordings/recorder-session';
+import type { RecorderSession, RecorderStatus } from '../../use-cases/recordings/recorder-session';
 import { Icon, type IconName } from '../ui/icon';
 import { IconBadge } from '../ui/icon-badge';
 import { ParentText } from '../ui/parent-text';
 import { Touchable } from '../ui/touchable';
 
 interface RecorderControlsProps {
+  session: RecorderSession;
   status: RecorderStatus;
   recordButtonSize: number;
-  onRecord: () => void;
-  onStopRecording: () => void;
-  onStopPlayback: () => void;
   /** Undefined when there is nothing to play. */
   onPlay: (() => void) | undefined;
   /** Undefined when there is nothing to delete. */
@@ -28,6 +26,14 @@ export function RecorderControls(props: RecorderControlsProps): ReactElement {
   const isPlaying = props.status === 'playing';
   const isReady = props.status === 'idle' || isPlaying;
 
+  const handleRecordPress = (): void => {
+    if (isRecording) props.session.stopRecording();
+    else void props.session.record();
+  };
+  const handleStopPlayback = (): void => {
+    props.session.stopPlayback();
+  };
+
   return (
     <View style={styles.controls}>
       <Control label={common.delete} isEnabled={isReady} onPress={props.onDelete}>
@@ -36,7 +42,7 @@ export function RecorderControls(props: RecorderControlsProps): ReactElement {
       <Control
         label={isRecording ? common.stop : recorder.record}
         isEnabled={isReady || isRecording}
-        onPress={isRecording ? props.onStopRecording : props.onRecord}
+        onPress={handleRecordPress}
       >
         <View style={[styles.halo, isRecording && styles.activeHalo]}>
           <IconBadge
@@ -51,7 +57,7 @@ export function RecorderControls(props: RecorderControlsProps): ReactElement {
       <Control
         label={isPlaying ? common.stop : common.play}
         isEnabled={isReady}
-        onPress={isPlaying ? props.onStopPlayback : props.onPlay}
+        onPress={isPlaying ? handleStopPlayback : props.onPlay}
       >
         <SideIcon name={isPlaying ? 'stop' : 'play'} color={colors.accentStrong} />
       </Control>
@@ -91,8 +97,19 @@ function SideIcon({ name, color }: { name: IconName; color: string }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  controls: { alignItems: 'center', flexDirection: 'row', justifyContent: 'center' },
-  control: { alignItems: 'center', gap: spacing.xs, minWidth: 96 },
+  controls: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    justifyContent: 'center',
+    marginBottom: spacing.xs,
+  },
+  control: {
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: spacing.xs,
+    minWidth: 96,
+    paddingHorizontal: spacing.xs,
+  },
   halo: { borderRadius: radius.full, padding: 6 },
   activeHalo: { backgroundColor: colors.recordingSoft },
   sideIcon: {

@@ -4,7 +4,7 @@ import type { Problem } from '../../domain/problem';
 import type { DraftRecording } from '../../domain/recording';
 import type { CardAppearance } from '../../hooks/use-card-appearance';
 import { useRecorder } from '../../hooks/use-recorder';
-import { useSafeSize } from '../../hooks/use-safe-size';
+import { useRecorderLayout } from '../../hooks/use-recorder-layout';
 import { useMessages } from '../../hooks/use-settings';
 import { spacing } from '../../theme/spacing';
 import { createClip } from '../../use-cases/playback/card-clips';
@@ -15,14 +15,6 @@ import { PageScroll, ParentPage } from '../ui/parent-page';
 import { LevelMeter } from './level-meter';
 import { RecorderControls } from './recorder-controls';
 import { RecorderMessage } from './recorder-message';
-
-const COMPACT_HEIGHT = 700;
-
-/** `reservedHeight` is what the page needs for everything but the card. */
-const COMPACT_METRICS = { reservedHeight: 430, meterHeight: 32, recordButtonSize: 60 };
-const REGULAR_METRICS = { reservedHeight: 510, meterHeight: 52, recordButtonSize: 84 };
-const MIN_CARD_HEIGHT = 120;
-const MAX_CARD_HEIGHT = 460;
 
 interface SavedRecording {
   clip: Clip;
@@ -49,12 +41,8 @@ export function RecorderPage(props: RecorderPageProps): ReactElement {
   const { recorder } = useMessages();
   const { session, state } = useRecorder();
   const { status, draft, samples } = state;
-  const { height } = useSafeSize();
-  const metrics = height < COMPACT_HEIGHT ? COMPACT_METRICS : REGULAR_METRICS;
-  const cardHeight = Math.max(
-    MIN_CARD_HEIGHT,
-    Math.min(MAX_CARD_HEIGHT, height - metrics.reservedHeight),
-  );
+  const layout = useRecorderLayout();
+  const problem = state.problem ?? props.problem ?? null;
 
   const isCapturing = status === 'starting' || status === 'recording';
   const clip = draft ? createClip(draft.uri) : savedRecording?.clip;
@@ -70,62 +58,55 @@ export function RecorderPage(props: RecorderPageProps): ReactElement {
     if (draft) session.discardDraft();
     else savedRecording?.onDelete?.();
   };
+  const handlePlay = (): void => {
+    if (clip) session.play(clip);
+  };
+
+  const footer = (
+    <>
+      <RecorderControls
+        session={session}
+        status={status}
+        recordButtonSize={layout.recordButtonSize}
+        onPlay={clip && handlePlay}
+        onDelete={draft || savedRecording?.onDelete ? handleDelete : undefined}
+      />
+      <ActionButton
+        label={draft?.isSilent ? recorder.saveAnyway : props.saveLabel}
+        isDisabled={!draft || isCapturing}
+        isPending={status === 'saving'}
+        onPress={() => void handleSave()}
+      />
+    </>
+  );
 
   return (
-    <ParentPage
-      header={props.header}
-      footer={
-        <ActionButton
-          label={draft?.isSilent ? recorder.saveAnyway : props.saveLabel}
-          isDisabled={!draft || isCapturing}
-          isPending={status === 'saving'}
-          onPress={() => void handleSave()}
-        />
-      }
-    >
-      <PageScroll>
-        <View style={styles.content}>
-          <CardPreview appearance={props.appearance} height={cardHeight} />
-          <View style={styles.message}>
-            <RecorderMessage
-              state={state}
-              problem={state.problem ?? props.problem ?? null}
-              hasSavedRecording={savedRecording !== undefined}
-              instruction={props.instruction}
-            />
-          </View>
+    <ParentPage header={props.header} footer={footer}>
+      <PageScroll style={styles.content}>
+        <CardPreview appearance={props.appearance} height={layout.cardHeight} />
+        <View style={styles.message}>
+          <RecorderMessage
+            state={state}
+            problem={problem}
+            hasSavedRecording={savedRecording !== undefined}
+            instruction={props.instruction}
+          />
+        </View>
+        {problem !== 'permissionDenied' && (
           <LevelMeter
             samples={samples}
             durationMs={durationMs ?? 0}
             isRecording={status === 'recording'}
-            height={metrics.meterHeight}
+            height={layout.meterHeight}
           />
-          <RecorderControls
-            status={status}
-            recordButtonSize={metrics.recordButtonSize}
-            onRecord={() => void session.record()}
-            onStopRecording={() => {
-              session.stopRecording();
-            }}
-            onStopPlayback={() => {
-              session.stopPlayback();
-            }}
-            onPlay={
-              clip &&
-              (() => {
-                session.play(clip);
-              })
-            }
-            onDelete={draft || savedRecording?.onDelete ? handleDelete : undefined}
-          />
-        </View>
+        )}
       </PageScroll>
     </ParentPage>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.sm },
-  // Takes the spare height, so that the controls stay still when the message changes.
+  content: { gap: spacing.sm, paddingBottom: 0 },
+  // Takes the spare height, so that the meter stays still when the message changes.
   message: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useScreenNavigation } from '../../hooks/use-screen-navigation';
 import { useMessages } from '../../hooks/use-settings';
 import { colors } from '../../theme/colors';
 import { MAX_CONTENT_WIDTH, spacing } from '../../theme/spacing';
 import { ParentText } from './parent-text';
 import { RoundButton } from './round-button';
+import { SafeArea } from './safe-area';
 
 interface ParentPageProps {
   header: ReactNode;
@@ -18,13 +18,13 @@ interface ParentPageProps {
 
 export function ParentPage({ header, footer, children }: ParentPageProps): ReactElement {
   return (
-    <SafeAreaView style={styles.page}>
+    <SafeArea backgroundColor={colors.background}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
         <View style={[styles.column, styles.header]}>{header}</View>
         {children}
         {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
       </KeyboardAvoidingView>
-    </SafeAreaView>
+    </SafeArea>
   );
 }
 
@@ -48,12 +48,17 @@ export function PageHeader({ title, trailing, onBack }: PageHeaderProps): ReactE
   );
 }
 
-export function PageScroll({ children }: { children: ReactNode }): ReactElement {
+interface PageScrollProps {
+  style?: ViewStyle;
+  children: ReactNode;
+}
+
+export function PageScroll({ style, children }: PageScrollProps): ReactElement {
   return (
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[pageContentStyle, styles.scrollContent]}
+      contentContainerStyle={[pageContentStyle, styles.scrollContent, style]}
     >
       {children}
     </ScrollView>
@@ -61,7 +66,7 @@ export function PageScroll({ children }: { children: ReactNode }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  page: { backgroundColor: colors.background, flex: 1 },
+  page: { flex: 1 },
   column: {
     alignSelf: 'center',
     maxWidth: MAX_CONTENT_WIDTH,
