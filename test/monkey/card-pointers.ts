@@ -5,6 +5,7 @@ const STATE_MANAGER = { end: () => undefined };
 
 /** The pointers that are down on the card. Each call sends one touch event for several of them. */
 export class CardPointers {
+  /** From `performance.now()`, which a clock jump does not change. */
   lastTouchAt = 0;
   private readonly touchesById = new Map<number, Touch>();
 
@@ -49,7 +50,7 @@ export class CardPointers {
 
   private sendTouches(handlerName: string, changedTouches: Touch[]) {
     if (changedTouches.length === 0) return;
-    this.lastTouchAt = Date.now();
+    this.lastTouchAt = performance.now();
     const event = { changedTouches, numberOfTouches: this.touchesById.size };
     getByGestureTestId('card-gesture').handlers[handlerName](event, STATE_MANAGER);
   }

@@ -64,8 +64,8 @@ function assertMatchingCard({ device, expectedCards, getScreen }: MonkeyApp) {
 /** A drag, and the animation that follows it, may show a neighbor while the current card speaks. */
 function assertSpeakingCardIsOpaque({ device, getScreen, pointers }: MonkeyApp) {
   const { card } = getScreen();
-  const isAtRest =
-    pointers.listTouches().length === 0 && Date.now() - pointers.lastTouchAt > FLIP_DURATION_MS;
+  const idleMs = performance.now() - pointers.lastTouchAt;
+  const isAtRest = pointers.listTouches().length === 0 && idleMs > FLIP_DURATION_MS;
   if (card && isAtRest && listCardClips(device).length > 0 && card.getOpacity() !== 1) {
     throw new Error(`Card "${card.word}" speaks while its opacity is ${card.getOpacity()}`);
   }
