@@ -74,8 +74,13 @@ function createGesture(
 ): ManualGesture {
   const { tracker, restPosition, animatedPosition } = values;
   const runAction = (action: TouchAction): void => {
-    if (action === 'tap') session.replay();
-    else session.turnCard(action === 'next' ? 1 : -1);
+    if (action === 'tap') {
+      session.replay();
+      return;
+    }
+    session.turnCard(action === 'next' ? 1 : -1);
+    // A paused session ignores the swipe, and the dragged card must still return to rest.
+    animatedPosition.set(withTiming(session.store.getState().position, FLIP_TIMING));
   };
   const settleCard = (): void => {
     'worklet';
