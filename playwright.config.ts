@@ -3,7 +3,7 @@ import { getLaunchOptions } from './e2e/support/chromium';
 
 const PORT = 4173;
 
-// Runs against the static preview in dev/dist, or against the server at PREVIEW_URL.
+// Runs against the static preview in dev/dist.
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -12,16 +12,14 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    baseURL: process.env.PREVIEW_URL ?? `http://127.0.0.1:${PORT}`,
+    baseURL: `http://127.0.0.1:${PORT}`,
     launchOptions: getLaunchOptions(),
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     hasTouch: true,
     actionTimeout: 15_000,
   },
-  webServer: process.env.PREVIEW_URL
-    ? undefined
-    : { command: `npm run preview -- --listen tcp://127.0.0.1:${PORT}`, port: PORT },
+  webServer: { command: `npm run preview -- --listen tcp://127.0.0.1:${PORT}`, port: PORT },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },

@@ -3,7 +3,7 @@ import { useSafeSize } from './use-safe-size';
 
 const COMPACT_HEIGHT = 700;
 const MIN_CARD_HEIGHT = 104;
-const MAX_CARD_HEIGHT = 460;
+const MAX_CARD_HEIGHT = 600;
 /** How much of the reserved height is text, which grows with the system's text scale. */
 const TEXT_HEIGHT = 150;
 

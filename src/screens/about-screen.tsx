@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import appIcon from '../../assets/app/icon.png';
@@ -7,6 +6,7 @@ import { ChildText } from '../components/ui/child-text';
 import { LinkRow } from '../components/ui/link-row';
 import { PageHeader, PageScroll, ParentPage } from '../components/ui/parent-page';
 import { ParentText } from '../components/ui/parent-text';
+import { Picture } from '../components/ui/picture';
 import { RowContent } from '../components/ui/row-content';
 import { RowGroup } from '../components/ui/row-group';
 import { LICENSES } from '../data/generated/credits';
@@ -21,7 +21,7 @@ export function AboutScreen(): ReactElement {
     <ParentPage header={<PageHeader title={about.title} />}>
       <PageScroll>
         <View style={styles.identity}>
-          <Image alt="" source={appIcon} style={styles.icon} />
+          <Picture source={appIcon} style={styles.icon} />
           <ChildText fontSize={30} color={colors.accentStrong}>
             {APP_NAME}
           </ChildText>

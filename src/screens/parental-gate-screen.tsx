@@ -35,8 +35,8 @@ export function ParentalGateScreen({ onPass, onLeave }: ParentalGateScreenProps)
 
   return (
     <ParentPage header={<RoundButton icon="close" label={common.close} onPress={onLeave} />}>
-      <PageScroll>
-        <View style={[styles.prompt, { gap: isCompact ? spacing.sm : spacing.lg }]}>
+      <PageScroll style={styles.content}>
+        <View style={[styles.prompt, isCompact ? styles.compactPrompt : styles.regularPrompt]}>
           {!isCompact && <IconBadge name={isLockedOut ? 'hourglass' : 'lock-closed'} size={64} />}
           <View>
             <ParentText role="heading" variant="title" isCentered>
@@ -69,7 +69,10 @@ export function ParentalGateScreen({ onPass, onLeave }: ParentalGateScreenProps)
 }
 
 const styles = StyleSheet.create({
-  prompt: { alignItems: 'center', flexGrow: 1, justifyContent: 'center' },
+  content: { justifyContent: 'center' },
+  prompt: { alignItems: 'center', justifyContent: 'center' },
+  compactPrompt: { flexGrow: 1, gap: spacing.sm },
+  regularPrompt: { gap: spacing.lg, minHeight: 290 },
   answer: {
     alignItems: 'center',
     backgroundColor: colors.surface,

@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../components/ui/icon';
 import { PageHeader, PageScroll, ParentPage } from '../components/ui/parent-page';
 import { ParentText } from '../components/ui/parent-text';
+import { Picture } from '../components/ui/picture';
 import { RowContent } from '../components/ui/row-content';
 import { RowGroup } from '../components/ui/row-group';
 import { Touchable } from '../components/ui/touchable';
@@ -41,7 +41,7 @@ export function RecordDeckPickerScreen(): ReactElement {
           isLabelStrong
           label={getDeckTitle(deckId)}
           detail={progress}
-          leading={<Image alt="" source={getDeck(deckId).coverImage} style={styles.cover} />}
+          leading={<Picture source={getDeck(deckId).coverImage} style={styles.cover} />}
         >
           {recordedCount === cards.length && (
             <Icon name="checkmark-circle" size={22} color={colors.recordingIndicator} />

@@ -1,6 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import { advanceTime, getButton, launchApp, pressButton } from '../drivers/app-driver';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import {
+  advanceTime,
+  getButton,
+  launchApp,
+  pressButton,
+  setAppStatus,
+} from '../drivers/app-driver';
 import { goBack } from '../drivers/parent-driver';
 import { dragCard, getShownWord, sendTouch, swipeCard, tapCard } from '../drivers/viewer-driver';
 
@@ -58,6 +65,17 @@ describe('touches on the card', () => {
     await dragCard(deltaX, deltaY);
     await advanceTime(1000);
     expect(getShownWord()).toBe('two');
+  });
+
+  it('shows the current card again when a swipe ends while the viewer is paused', async () => {
+    const device = await openNumbers();
+    await sendTouch('down', { id: 0, x: 700, y: 300 });
+    await sendTouch('move', { id: 0, x: 50, y: 300 });
+    await setAppStatus(device, 'inactive');
+    await sendTouch('up', { id: 0, x: 50, y: 300 });
+    await setAppStatus(device, 'active');
+    await advanceTime(1000);
+    expect(getAnimatedStyle(screen.getByTestId('card-face'))).toMatchObject({ opacity: 1 });
   });
 
   it('speaks only the last card after rapid swipes', async () => {

@@ -12,7 +12,7 @@ const CAPTION_SHARE = 0.2;
 /** In a lower card the word would be too small below the photo, so it goes beside it. */
 const MIN_UPRIGHT_HEIGHT = 190;
 const SIDEWAYS_WIDTH = 286;
-const MAX_FONT_SIZE = 40;
+const MAX_FONT_SIZE = 48;
 
 interface CardPreviewProps {
   appearance: CardAppearance;

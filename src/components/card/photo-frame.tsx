@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { LibraryCard } from '../../domain/library-card';
@@ -6,15 +5,7 @@ import { canCoverFrame } from '../../domain/photo';
 import { useCardAppearance, type CardAppearance } from '../../hooks/use-card-appearance';
 import { deckColors } from '../../theme/deck-colors';
 import { Icon } from '../ui/icon';
-
-/** Loads at mount, so that the hidden neighbors of a card are decoded before they show. */
-const IMAGE_PROPS = {
-  alt: '',
-  cachePolicy: 'memory',
-  draggable: false,
-  loading: 'eager',
-  style: StyleSheet.absoluteFill,
-} as const;
+import { Picture } from '../ui/picture';
 
 interface PhotoFrameProps {
   appearance: CardAppearance;
@@ -32,17 +23,15 @@ export function PhotoFrame({ appearance, style }: PhotoFrameProps): ReactElement
   const renderPhoto = (): ReactElement => {
     if (!familyPhoto) {
       if (builtInImage === null) return <Icon name="image-outline" size={40} color={text} />;
-      return <Image {...IMAGE_PROPS} testID="card-photo" source={builtInImage} />;
+      return <Picture style={StyleSheet.absoluteFill} testID="card-photo" source={builtInImage} />;
     }
     const { uri } = familyPhoto;
     const isCovering = canCoverFrame(familyPhoto);
     return (
       <>
-        {!isCovering && (
-          <Image {...IMAGE_PROPS} source={{ uri }} blurRadius={24} style={styles.backdrop} />
-        )}
-        <Image
-          {...IMAGE_PROPS}
+        {!isCovering && <Picture source={{ uri }} blurRadius={24} style={styles.backdrop} />}
+        <Picture
+          style={StyleSheet.absoluteFill}
           testID="card-photo"
           source={{ uri }}
           contentFit={isCovering ? 'cover' : 'contain'}

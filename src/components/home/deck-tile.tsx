@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Deck } from '../../domain/deck';
@@ -7,6 +6,7 @@ import { deckColors } from '../../theme/deck-colors';
 import { shadows } from '../../theme/shadows';
 import { radius } from '../../theme/spacing';
 import { ChildText } from '../ui/child-text';
+import { Picture } from '../ui/picture';
 import { Touchable } from '../ui/touchable';
 
 interface DeckTileProps {
@@ -23,12 +23,7 @@ export function DeckTile(props: DeckTileProps): ReactElement {
   return (
     <Touchable aria-label={title} onPress={props.onPress} style={styles.tile}>
       <View style={[styles.content, { flexDirection: direction }]}>
-        <Image
-          alt=""
-          draggable={false}
-          source={deck.coverImage}
-          style={[styles.half, { backgroundColor: tint }]}
-        />
+        <Picture source={deck.coverImage} style={[styles.half, { backgroundColor: tint }]} />
         <View
           style={[styles.caption, direction === 'row' ? styles.half : { height: fontSize * 2.6 }]}
         >

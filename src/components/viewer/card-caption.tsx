@@ -15,6 +15,8 @@ import { deckColors } from '../../theme/deck-colors';
 import { spacing } from '../../theme/spacing';
 import { ChildText } from '../ui/child-text';
 
+const TEXT_WIDTH_SHARE = 0.9;
+
 interface CardCaptionProps {
   card: LibraryCard;
   size: Size;
@@ -29,13 +31,14 @@ export function CardCaption({ card, size, isCurrent }: CardCaptionProps): ReactE
   const word = getHintWord(card, language) ?? getCardWord(card, language);
   const symbol = findSymbol(card);
   const testID = isCurrent ? 'card-word' : undefined;
-  const width = size.width - 2 * spacing.md;
+  const width = size.width * TEXT_WIDTH_SHARE;
+  const captionStyle = [styles.caption, { width, height: size.height }];
   const height = size.height - spacing.sm;
 
   if (symbol === null) {
-    const fontSize = calculateWordFontSize(word, { width, height, maxFontSize: width * 0.22 });
+    const fontSize = calculateWordFontSize(word, { width, height, maxFontSize: width * 0.23 });
     return (
-      <View style={[styles.caption, size]}>
+      <View style={captionStyle}>
         <ChildText testID={testID} fontSize={fontSize}>
           {word}
         </ChildText>
@@ -48,7 +51,7 @@ export function CardCaption({ card, size, isCurrent }: CardCaptionProps): ReactE
   const wordBox = { width, height: height * 0.32, maxFontSize: symbolSize * 0.4 };
   const { before, match, after } = splitHintWord(word, letter ?? symbol);
   return (
-    <View style={[styles.caption, size]}>
+    <View style={captionStyle}>
       <ChildText fontSize={symbolSize} color={color}>
         {symbol}
       </ChildText>
@@ -70,5 +73,5 @@ function findSymbol(card: LibraryCard): string | null {
 }
 
 const styles = StyleSheet.create({
-  caption: { justifyContent: 'center', paddingHorizontal: spacing.md },
+  caption: { justifyContent: 'center', marginHorizontal: 'auto' },
 });

@@ -41,6 +41,7 @@ export const FlipCard = memo(function FlipCard(props: FlipCardProps): ReactEleme
 
   return (
     <Animated.View
+      testID="card-face"
       aria-hidden={!isCurrent}
       style={[styles.card, layout.card, { flexDirection: layout.direction }, flipStyle]}
     >
