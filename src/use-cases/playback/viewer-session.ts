@@ -67,6 +67,13 @@ export class ViewerSession {
   turnCard(direction: 1 | -1): void {
     if (!this.isRunning) return;
     this.stopCard();
+    // Before the player calls below, which block, so that their time does not delay the voice.
+    this.flipTimer = setTimeout(() => {
+      this.flipTimer = undefined;
+      this.playAudio();
+      this.startInterval();
+    }, FLIP_DURATION_MS);
+
     const flipClip = findFlipClip(this.context);
     if (flipClip) this.context.playerPool.play(flipClip);
 
@@ -75,11 +82,6 @@ export class ViewerSession {
       index: wrapIndex(position + direction, order.length),
     }));
     this.preloadClips();
-    this.flipTimer = setTimeout(() => {
-      this.flipTimer = undefined;
-      this.playAudio();
-      this.startInterval();
-    }, FLIP_DURATION_MS);
   }
 
   /** Plays nothing, so a return from the background is silent. */
