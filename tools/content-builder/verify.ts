@@ -42,7 +42,7 @@ function checkOutputDirectories(outputs: Output[]): string[] {
   const problems = listBuiltFiles(PROJECT_ROOT)
     .filter((file) => !plannedPaths.has(file))
     .map((file) => `${file} is unused: run \`npm run content:build\``);
-  const megabytes = measureMegabytes('assets');
+  const megabytes = measureMegabytes();
   if (megabytes > MAX_MEDIA_MEGABYTES) {
     problems.push(`Media size ${megabytes} MB exceeds ${MAX_MEDIA_MEGABYTES} MB`);
   }

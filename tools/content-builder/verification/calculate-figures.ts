@@ -14,7 +14,7 @@ const SMALL_SOURCE_PX = 400;
 type Figures = Record<string, number>;
 
 /** Returns the size of the built files under `directory` in MB (10^6 bytes). */
-export function measureMegabytes(directory: string): number {
+export function measureMegabytes(directory = ''): number {
   const byteCount = listBuiltFiles(PROJECT_ROOT)
     .filter((file) => file.startsWith(directory))
     .reduce((sum, file) => sum + statSync(path.join(PROJECT_ROOT, file)).size, 0);
@@ -67,7 +67,7 @@ function countLicenses(content: Content): Figures {
 
 /** Returns the figures that docs/content.md states. */
 export function calculateFigures(content: Content, manifest: Manifest): Figures {
-  const sizes = [...OUTPUT_DIRECTORIES, 'assets'].map(
+  const sizes = OUTPUT_DIRECTORIES.map(
     (directory) => [`MB in ${directory}`, measureMegabytes(directory)] as const,
   );
   return {
@@ -75,5 +75,6 @@ export function calculateFigures(content: Content, manifest: Manifest): Figures 
     ...countPhotos(content, manifest),
     ...countLicenses(content),
     ...Object.fromEntries(sizes),
+    'MB in all': measureMegabytes(),
   };
 }
