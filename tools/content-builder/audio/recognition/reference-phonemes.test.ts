@@ -29,6 +29,11 @@ describe('listReferencePhonemes', () => {
     expect(() => listReferencePhonemes([{ text: 'toucan' }], 'en', DICTIONARY)).toThrow('CMUdict');
   });
 
+  it("expects silence between a letter's name and its hint word", () => {
+    const parts = [{ text: 'O', isLetter: true }, { text: 'oso' }];
+    expect(listReferencePhonemes(parts, 'es', DICTIONARY)).toEqual(['OW SIL OW S OW']);
+  });
+
   it('maps Spanish phones to the nearest English phonemes', () => {
     expect(listReferencePhonemes([{ text: 'leche' }], 'es', DICTIONARY)).toEqual(['L EY CH EY']);
   });

@@ -35,9 +35,11 @@ export function readDictionary(dictionaryPath: string): Dictionary {
 }
 
 /** Returns every concatenation that takes one alternative from each element of `sequence`. */
-function combineAlternatives(sequence: string[][]): string[] {
+function combineAlternatives(sequence: string[][], separator = ' '): string[] {
   return sequence.reduce((prefixes, alternatives) =>
-    prefixes.flatMap((prefix) => alternatives.map((alternative) => `${prefix} ${alternative}`)),
+    prefixes.flatMap((prefix) =>
+      alternatives.map((alternative) => prefix + separator + alternative),
+    ),
   );
 }
 
@@ -68,5 +70,7 @@ export function listReferencePhonemes(
     parts.map((part) =>
       language === 'es' ? listSpanishReferences(part) : listEnglishReferences(part, dictionary),
     ),
+    // The acoustic model's silence phone stands for the pause between parts.
+    ' SIL ',
   );
 }
