@@ -1,14 +1,15 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
 import type { AppStatus } from '../../src/services/system';
 import type { MonkeyApp } from './monkey-app';
+import type { Control } from './screen-snapshot';
 import type { SeededRandom } from './seeded-random';
 
 const MAX_POINTER_COUNT = 10;
 
-/** Describes an event for the failure report, and names the controls that it pressed. */
-export interface EventRecord {
+interface EventRecord {
   description: string;
-  pressedLabels?: string[];
+  /** The caller presses these after it has logged `description`, because a press can throw. */
+  controls?: Control[];
 }
 
 const EVENT_SENDERS = {
@@ -22,8 +23,8 @@ const EVENT_SENDERS = {
   },
   tapCard: (app, random) => dragFinger(app, random, 25),
   swipeCard: (app, random) => dragFinger(app, random, 300),
-  pressControl: (app, random) => pressControls(app, random, 1),
-  pressControls: (app, random) => pressControls(app, random, random.getInteger(2, 5)),
+  pressControl: (app, random) => pickControls(app, random, 1),
+  pressControls: (app, random) => pickControls(app, random, random.getInteger(2, 5)),
   pressAndroidBack: () => {
     DeviceEventEmitter.emit('hardwareBackPress');
     return { description: 'Android back' };
@@ -137,12 +138,10 @@ function dragFinger({ pointers }: MonkeyApp, random: SeededRandom, maxDistance: 
 }
 
 /** No render happens between the presses, and one control can be pressed several times. */
-function pressControls({ getScreen }: MonkeyApp, random: SeededRandom, count: number) {
+function pickControls({ getScreen }: MonkeyApp, random: SeededRandom, count: number) {
   const { visibleControls } = getScreen();
   const controls = Array.from({ length: count }, () => random.pickItem(visibleControls));
-  for (const control of controls) control.press();
-  const pressedLabels = controls.map(({ label }) => label);
-  return { description: `press ${pressedLabels.join(' + ')}`, pressedLabels };
+  return { description: `press ${controls.map(({ label }) => label).join(' + ')}`, controls };
 }
 
 /** The system cancels all touches when the app leaves the foreground. */

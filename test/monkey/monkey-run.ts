@@ -43,16 +43,17 @@ export class MonkeyRun {
   private async sendEvent() {
     const { app, random, totals } = this;
     const { name, gate } = app.getScreen();
-    let pressedLabels: string[] = [];
+    let isConfirmPressed = false;
     await act(async () => {
-      const event = sendRandomEvent(app, random);
-      pressedLabels = event.pressedLabels ?? [];
-      this.appendHistory(`${totals.events} on ${name}: ${event.description}`);
+      const { description, controls = [] } = sendRandomEvent(app, random);
+      this.appendHistory(`${totals.events} on ${name}: ${description}`);
+      for (const control of controls) control.press();
+      isConfirmPressed = controls.some(({ label }) => label === app.messages.gate.confirm);
       await jest.advanceTimersByTimeAsync(0);
     });
     if (app.getScreen().viewerCount === 0) app.pointers.clearPointers();
 
-    if (gate && pressedLabels.includes(app.messages.gate.confirm)) {
+    if (gate && isConfirmPressed) {
       totals.gateAttempts += 1;
       if (gate.answer === solveGateQuestion(gate.question)) {
         totals.chancePasses += 1;
