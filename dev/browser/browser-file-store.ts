@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { createStore, del, entries, promisifyRequest, set } from 'idb-keyval';
 import type { FileStore } from '../../src/services/file-store';
 
@@ -34,6 +35,7 @@ export function createBrowserFileStore(): FileStore {
       loading.then(() => [...files.keys()].filter((path) => path.startsWith(`${directory}/`))),
     hasFile: (path) => loading.then(() => files.has(path)),
     readBytes: async (path) => new Uint8Array(await (await getFile(path)).blob.arrayBuffer()),
+    readAssetText: async (assetId) => (await fetch(Asset.fromModule(assetId).uri)).text(),
     getModifiedAt: async (path) => (await getFile(path)).modifiedAt,
 
     async importFile(sourceUri, path) {

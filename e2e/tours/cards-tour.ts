@@ -85,7 +85,7 @@ export const customCardTour: Tour = async (app, inspect) => {
   await inspect('edit-card');
   await app.goBack();
   await inspect('edit-card-confirm-discard');
-  await app.pressInDialog(cardForm.discardConfirm);
+  await app.pressInDialog(app.messages.discard.confirmLabel);
   await app.press(card.delete);
   await inspect('card-confirm-delete');
   await app.pressInDialog(common.cancel);

@@ -196,7 +196,9 @@ describe('credits', () => {
   });
 
   it('each name a license that has a text', () => {
-    const licenseIds = LICENSES.filter(({ text }) => text !== '').map(({ id }) => id);
+    const licenseIds = LICENSES.filter(({ textAsset }) =>
+      /\n\n\s*\S/.test(readFileSync(`.${textAsset}`, 'utf8')),
+    ).map(({ id }) => id);
     expect(CREDITS.filter((credit) => !licenseIds.includes(credit.licenseId))).toEqual([]);
   });
 

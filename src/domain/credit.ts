@@ -16,5 +16,6 @@ export interface License {
   /** SPDX identifier. */
   id: string;
   name: string;
-  text: string;
+  /** The asset id of a file with the name, an empty line and the text. */
+  textAsset: number;
 }

@@ -1,3 +1,4 @@
+import { splitCharacters } from './characters';
 import type { FixedDeckId } from './deck';
 import type { Language } from './language';
 import type { PhotoFile, StoredPhoto } from './photo';
@@ -44,16 +45,8 @@ export const EMPTY_DRAFT_CUSTOM_CARD: DraftCustomCard = {
   recording: null,
 };
 
-/** One displayed character: a flag, or a code point with its marks, modifiers and joined emoji. */
-const CHARACTER_PATTERN =
-  /[\u{1F1E6}-\u{1F1FF}]{2}|.(?:\p{M}|[\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]|\u200D.)*/gu;
-
 export function isCustomizableDeck(deckId: FixedDeckId): boolean {
   return CUSTOMIZABLE_DECK_IDS.some((id) => id === deckId);
-}
-
-export function splitCharacters(text: string): string[] {
-  return text.match(CHARACTER_PATTERN) ?? [];
 }
 
 export function normalizeWords({ wordEn, wordEs }: CardWords): CardWords {

@@ -10,5 +10,6 @@ export type Problem =
   | 'recordingInterrupted'
   | 'recordingFailed'
   | 'photoUnreadable'
+  | 'photoPickExpired'
   | 'lastVisibleCard'
   | 'customCardLimit';

@@ -102,6 +102,17 @@ describe('several pointers', () => {
     expect(actions).toEqual(['next']);
   });
 
+  it('completes a swipe when a knuckle brushes the card during it', () => {
+    const { actions } = replayEvents([
+      [0, 'down', 0, 0],
+      [150, 'move', 0, -150],
+      [200, 'down', 1, 0],
+      [240, 'up', 1, 0],
+      [400, 'up', 0, -220],
+    ]);
+    expect(actions).toEqual(['next']);
+  });
+
   it('accepts a tap while a palm that has slid rests on the card', () => {
     const { actions } = replayEvents([
       [0, 'down', 0, 0],

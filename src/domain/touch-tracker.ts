@@ -7,6 +7,8 @@ const SWIPE_DISTANCE_DP = 40;
 const MAX_SWIPE_SLOPE = Math.sqrt(3);
 /** Pointers that go down within this time of each other are one action. */
 const SAME_ACTION_MS = 100;
+/** A pointer that went down longer ago than this is a resting palm, however far it has slid. */
+const SWIPE_IN_PROGRESS_MS = 800;
 
 export type TouchAction = 'tap' | 'next' | 'previous';
 
@@ -34,7 +36,7 @@ export interface TouchTracker {
 
 export const INITIAL_TOUCH_TRACKER: TouchTracker = { pointers: [], lastActionDownAt: null };
 
-// A worklet captures its dependencies when it is defined, so callees come before callers.
+// A worklet captures its dependencies when it is defined, so each function is defined before its use.
 
 function classifyPointer({ deltaX, deltaY }: Pointer): TouchAction | null {
   const distanceX = Math.abs(deltaX);
@@ -83,7 +85,7 @@ export function releasePointer(
 
   // A palm or a second finger that lifts during a swipe is not a tap.
   const isDuringSwipe = remaining.pointers.some(
-    (other) => other.downAt >= released.downAt - SAME_ACTION_MS && isSwiping(other),
+    (other) => other.downAt >= released.downAt - SWIPE_IN_PROGRESS_MS && isSwiping(other),
   );
   if (action === 'tap' && isDuringSwipe) return { tracker: remaining, action: null };
 

@@ -1,4 +1,4 @@
-import { splitCharacters } from './custom-card';
+import { splitCharacters } from './characters';
 
 /** Upper bounds of the advance widths in Fredoka SemiBold, in em. The first match applies. */
 const CHARACTER_WIDTHS: readonly (readonly [RegExp, number])[] = [

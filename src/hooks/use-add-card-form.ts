@@ -18,6 +18,9 @@ import { useTask } from './use-task';
 
 export interface AddCardForm extends DraftCard {
   suggestions: WordSuggestion[];
+  selectedSuggestion: WordSuggestion | undefined;
+  /** A suggestion would overwrite this word. */
+  hasTypedWord: boolean;
   wordErrors: WordErrors;
   problem: Problem | null;
   hasSubmitted: boolean;
@@ -37,6 +40,10 @@ export function useAddCardForm(): AddCardForm {
   const cards = useLibrary((library) => library.cards);
   const isFull = useLibrary((library) => library.customCards.length >= MAX_CUSTOM_CARD_COUNT);
   const wordErrors = validateWords(draft, useLanguage());
+  const suggestions = useMemo(() => listWordSuggestions(cards), [cards]);
+  const selectedSuggestion = suggestions.find(
+    ({ wordEn, wordEs }) => wordEn === draft.wordEn && wordEs === draft.wordEs,
+  );
   const picking = useTask();
   const saving = useTask();
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -65,7 +72,9 @@ export function useAddCardForm(): AddCardForm {
   return {
     draft,
     appearance,
-    suggestions: useMemo(() => listWordSuggestions(cards), [cards]),
+    suggestions,
+    selectedSuggestion,
+    hasTypedWord: !selectedSuggestion && appearance.word.trim() !== '',
     wordErrors,
     problem: isFull ? 'customCardLimit' : (picking.problem ?? saving.problem),
     hasSubmitted,

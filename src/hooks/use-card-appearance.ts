@@ -6,7 +6,7 @@ import {
   type LibraryCard,
 } from '../domain/library-card';
 import type { PhotoFile } from '../domain/photo';
-import { findStoredPhoto } from '../use-cases/cards/card-photos';
+import { findStoredPhoto } from '../stores/library-store';
 import { useAppContext } from './use-app-context';
 import { useLibrary } from './use-library';
 import { useLanguage } from './use-settings';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { buildSearchIndex, searchCards } from '../domain/card-search';
 import type { FixedDeckId } from '../domain/deck';
-import type { LibraryCard } from '../domain/library-card';
+import { isCardInLanguage, type LibraryCard } from '../domain/library-card';
 import { useLibrary } from './use-library';
 import { useLanguage } from './use-settings';
 
@@ -16,12 +16,16 @@ export interface CardBrowser {
 }
 
 export function useCardBrowser(): CardBrowser {
-  const allCards = useLibrary((library) => library.cards);
+  const libraryCards = useLibrary((library) => library.cards);
   const language = useLanguage();
   const [query, setQuery] = useState('');
   const [deckId, setDeckId] = useState<FixedDeckId>('animals');
   const isSearching = query.trim() !== '';
 
+  const allCards = useMemo(
+    () => libraryCards.filter((card) => isCardInLanguage(card, language)),
+    [language, libraryCards],
+  );
   const searchIndex = useMemo(() => buildSearchIndex(allCards, language), [allCards, language]);
   const cards = useMemo(
     () =>

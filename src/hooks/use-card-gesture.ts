@@ -39,22 +39,24 @@ export interface CardGesture {
 /** Tracks touches and moves the card on the UI thread. JavaScript runs once an action. */
 export function useCardGesture(session: ViewerSession, cardWidth: number): CardGesture {
   const tracker = useSharedValue(INITIAL_TOUCH_TRACKER);
-  const restPosition = useSharedValue(0);
+  const sessionPosition = useSharedValue(0);
   const animatedPosition = useSharedValue(0);
 
   useEffect(() => {
-    restPosition.set(session.store.getState().position);
+    sessionPosition.set(session.store.getState().position);
     animatedPosition.set(session.store.getState().position);
     return session.store.subscribe(({ position }, previous) => {
       if (position === previous.position) return;
-      restPosition.set(position);
+      // A drag that AutoForward has overtaken must not turn a second card.
+      tracker.set(INITIAL_TOUCH_TRACKER);
+      sessionPosition.set(position);
       animatedPosition.set(withTiming(position, FLIP_TIMING));
     });
-  }, [animatedPosition, restPosition, session]);
+  }, [animatedPosition, session, sessionPosition, tracker]);
 
   const gesture = useMemo(
-    () => createGesture(session, cardWidth, { tracker, restPosition, animatedPosition }),
-    [animatedPosition, cardWidth, restPosition, session, tracker],
+    () => createGesture(session, cardWidth, { tracker, sessionPosition, animatedPosition }),
+    [animatedPosition, cardWidth, sessionPosition, session, tracker],
   );
 
   return { gesture, animatedPosition };
@@ -63,7 +65,7 @@ export function useCardGesture(session: ViewerSession, cardWidth: number): CardG
 interface GestureValues {
   tracker: SharedValue<TouchTracker>;
   /** The session's position, readable on the UI thread. */
-  restPosition: SharedValue<number>;
+  sessionPosition: SharedValue<number>;
   animatedPosition: SharedValue<number>;
 }
 
@@ -72,19 +74,15 @@ function createGesture(
   cardWidth: number,
   values: GestureValues,
 ): ManualGesture {
-  const { tracker, restPosition, animatedPosition } = values;
-  const runAction = (action: TouchAction): void => {
-    if (action === 'tap') {
-      session.replay();
-      return;
-    }
-    session.turnCard(action === 'next' ? 1 : -1);
-    // A paused session ignores the swipe, and the dragged card must still return to rest.
-    animatedPosition.set(withTiming(session.store.getState().position, FLIP_TIMING));
-  };
-  const settleCard = (): void => {
+  const { tracker, sessionPosition, animatedPosition } = values;
+  const cancelDrag = (): void => {
     'worklet';
-    animatedPosition.set(withTiming(restPosition.get(), FLIP_TIMING));
+    animatedPosition.set(withTiming(sessionPosition.get(), FLIP_TIMING));
+  };
+
+  const runAction = (action: TouchAction): void => {
+    if (action === 'tap') session.replay();
+    else if (!session.turnCard(action === 'next' ? 1 : -1)) cancelDrag();
   };
 
   return Gesture.Manual()
@@ -101,7 +99,7 @@ function createGesture(
       // An ignored pointer that moves must not interrupt a running flip.
       if (distance === previousDistance) return;
       const turn = Math.max(-MAX_DRAG_TURN, Math.min(MAX_DRAG_TURN, distance / cardWidth));
-      animatedPosition.set(restPosition.get() - turn);
+      animatedPosition.set(sessionPosition.get() - turn);
     })
     .onTouchesUp((event, manager) => {
       let hasTurned = false;
@@ -111,13 +109,13 @@ function createGesture(
         if (release.action !== null) scheduleOnRN(runAction, release.action);
         hasTurned ||= release.action === 'next' || release.action === 'previous';
       }
-      if (!hasTurned) settleCard();
+      if (!hasTurned) cancelDrag();
       if (event.numberOfTouches === 0) manager.end();
     })
     .onTouchesCancelled((event) => {
       for (const touch of event.changedTouches) {
         tracker.set(removePointer(tracker.get(), touch.id));
       }
-      settleCard();
+      cancelDrag();
     });
 }

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useAppContext } from './use-app-context';
-import { useIsAppActive } from './use-app-status';
+import { useIsAppActive } from './use-is-app-active';
 
 /** No unplug event exists, so this checks on each focus and foreground. Null until the first. */
 export function useHasMicrophone(): boolean | null {

@@ -1,10 +1,7 @@
 import { useStore } from 'zustand';
-import { getDeck } from '../data/decks';
-import { getDeckTitle, type DeckId } from '../domain/deck';
 import type { LibraryCard } from '../domain/library-card';
 import type { LibraryState } from '../stores/library-store';
 import { useAppContext } from './use-app-context';
-import { useLanguage } from './use-settings';
 
 export function useLibrary<Value>(selectValue: (library: LibraryState) => Value): Value {
   return useStore(useAppContext().stores.library, selectValue);
@@ -17,9 +14,4 @@ export function useCard(cardId: string): LibraryCard | undefined {
 
 export function useIsHidden(cardId: string): boolean {
   return useLibrary((library) => library.hiddenCardIds.has(cardId));
-}
-
-export function useDeckTitles(): (deckId: DeckId) => string {
-  const language = useLanguage();
-  return (deckId) => getDeckTitle(getDeck(deckId), language);
 }

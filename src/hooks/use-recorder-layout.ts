@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
+import { COMPACT_HEIGHT } from '../theme/spacing';
 import { useSafeSize } from './use-safe-size';
 
-const COMPACT_HEIGHT = 700;
 const MIN_CARD_HEIGHT = 104;
 const MAX_CARD_HEIGHT = 600;
 /** How much of the reserved height is text, which grows with the system's text scale. */

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { LibraryCard } from '../domain/library-card';
+import { compareNewestFirst } from '../domain/newest-first';
 import type { VoiceRecording } from '../domain/recording';
 import { useAppContext } from './use-app-context';
 import { useLibrary } from './use-library';
@@ -24,12 +25,10 @@ export function useRecordedCards(): RecordedCard[] {
   const cardsById = useLibrary((library) => library.cardsById);
   return useMemo(
     () =>
-      [...recordings.values()]
-        .sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1))
-        .flatMap((recording) => {
-          const card = cardsById.get(recording.cardId);
-          return card ? [{ card, recording }] : [];
-        }),
+      [...recordings.values()].sort(compareNewestFirst).flatMap((recording) => {
+        const card = cardsById.get(recording.cardId);
+        return card ? [{ card, recording }] : [];
+      }),
     [cardsById, recordings],
   );
 }

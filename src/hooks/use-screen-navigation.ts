@@ -1,4 +1,4 @@
-import { useFocusEffect, useRouter, type Href } from 'expo-router';
+import { useFocusEffect, useNavigation, useRouter, type Href } from 'expo-router';
 import { useCallback, useMemo, useRef } from 'react';
 
 export interface ScreenNavigation {
@@ -7,40 +7,39 @@ export interface ScreenNavigation {
   goHome: () => void;
 }
 
-/** Navigates at most once each time the screen is focused, so fast taps open one screen. */
+/** Navigates only from the focused screen, so that fast taps open or close one screen. */
 export function useScreenNavigation(): ScreenNavigation {
   const router = useRouter();
-  const hasNavigated = useRef(false);
+  const navigation = useNavigation();
+  const hasQueuedAction = useRef(false);
 
   useFocusEffect(
     useCallback(() => {
-      hasNavigated.current = false;
-      return () => {
-        hasNavigated.current = true;
-      };
+      hasQueuedAction.current = false;
     }, []),
   );
 
   return useMemo(() => {
-    const navigateOnce = (navigate: () => void): void => {
-      if (hasNavigated.current) return;
-      hasNavigated.current = true;
+    // The router queues its actions, so the screen is still focused after the first tap.
+    const queueOnce = (navigate: () => void): void => {
+      if (hasQueuedAction.current || !navigation.isFocused()) return;
+      hasQueuedAction.current = true;
       navigate();
     };
     return {
       openScreen: (href) => {
-        navigateOnce(() => {
+        queueOnce(() => {
           router.push(href);
         });
       },
       goBack: () => {
-        navigateOnce(router.back);
+        if (navigation.isFocused()) navigation.goBack();
       },
       goHome: () => {
-        navigateOnce(() => {
+        queueOnce(() => {
           router.dismissTo('/');
         });
       },
     };
-  }, [router]);
+  }, [navigation, router]);
 }

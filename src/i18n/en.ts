@@ -12,6 +12,7 @@ const problems: Record<Problem, string> = {
   recordingInterrupted: 'The recording was interrupted. Please try again.',
   recordingFailed: 'That didn’t record. Please try again.',
   photoUnreadable: 'That picture can’t be opened. Try another one.',
+  photoPickExpired: 'The photo picker was open for a while. Please choose the photo again.',
   lastVisibleCard: 'This is the last card showing in its deck. A deck needs at least one.',
   customCardLimit: `You have ${MAX_CUSTOM_CARD_COUNT} cards of your own, the most Lorito can hold. Delete one to add another.`,
 };
@@ -29,6 +30,11 @@ export const en = {
     saving: 'Saving…',
     stop: 'Stop',
     formatPosition: (position: number, count: number): string => `${position} of ${count}`,
+  },
+  discard: {
+    title: 'Discard your changes?',
+    body: 'What you added here hasn’t been saved.',
+    confirmLabel: 'Discard',
   },
   home: { parentSettings: 'Parent settings' },
   viewer: {
@@ -175,9 +181,6 @@ export const en = {
     formatAddedTitle: (word: string): string => `“${word}” is ready`,
     addedBody: 'It comes first in its deck. You can change it any time in Cards.',
     addAnother: 'Add another card',
-    discardTitle: 'Discard your changes?',
-    discardBody: 'What you entered here hasn’t been saved.',
-    discardConfirm: 'Discard',
   },
   about: {
     title: 'About Lorito',
@@ -187,12 +190,13 @@ export const en = {
       'Lorito has no account, ads or tracking, and never connects to the internet. Your recordings, photos and settings stay on this device. The microphone is on only while you record.',
     backupTitle: 'Backups',
     backupBody:
-      'Your device’s own backup (iCloud or Google) includes your recordings and photos, if you have it turned on. Android stops backing up an app once its data passes 25 MB. Removing Lorito deletes them from the device.',
+      'Your device’s own backup (iCloud or Google) includes your recordings and photos, if you have it turned on. Android stops backing up an app once its data passes 25 MB. Removing Lorito deletes your recordings and photos from the device.',
     voicesTitle: 'Built-in voices',
     voicesBody:
       'The built-in voices are computer-made. If a word sounds wrong to you, record it in your own voice.',
     credits: 'Credits',
     licenses: 'Licenses',
+    licenseUnreadable: 'This text couldn’t be opened. Go back and try again.',
     unknownAuthor: 'Author not recorded',
     creditKinds: { photo: 'Photo', sound: 'Sound', voice: 'Voice', font: 'Font' },
   },

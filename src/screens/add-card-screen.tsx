@@ -57,9 +57,8 @@ export function AddCardScreen(): ReactElement {
               label={cardForm.suggestions}
               items={form.suggestions}
               getLabel={(suggestion) => getCardWord(suggestion, language)}
-              isSelected={({ wordEn, wordEs }) =>
-                wordEn === draft.wordEn && wordEs === draft.wordEs
-              }
+              isSelected={(suggestion) => suggestion === form.selectedSuggestion}
+              isDisabled={form.hasTypedWord}
               onSelect={form.changeDetails}
             />
           </View>
@@ -77,11 +76,7 @@ export function AddCardScreen(): ReactElement {
             <ConfirmedActionRow
               icon="refresh"
               label={cardForm.clear}
-              question={{
-                title: cardForm.discardTitle,
-                body: cardForm.discardBody,
-                confirmLabel: cardForm.discardConfirm,
-              }}
+              question={messages.discard}
               onConfirm={form.resetForm}
             />
           </RowGroup>

@@ -14,7 +14,8 @@ import { SwitchRow } from '../components/ui/switch-row';
 import { isCustomizableDeck } from '../domain/custom-card';
 import { isCustomCard, type LibraryCard } from '../domain/library-card';
 import { useCardAppearance } from '../hooks/use-card-appearance';
-import { useCard, useDeckTitles, useIsHidden } from '../hooks/use-library';
+import { useDeckTitles } from '../hooks/use-deck-titles';
+import { useCard, useIsHidden } from '../hooks/use-library';
 import { useRecording } from '../hooks/use-recordings';
 import { useSafeSize } from '../hooks/use-safe-size';
 import { useScreenNavigation } from '../hooks/use-screen-navigation';
@@ -22,7 +23,7 @@ import { useMessages } from '../hooks/use-settings';
 import { useTask } from '../hooks/use-task';
 import { useVoicePreview } from '../hooks/use-voice-preview';
 import { spacing } from '../theme/spacing';
-import { changeCardPhoto, restoreOriginalPhoto } from '../use-cases/cards/card-photos';
+import { changeCardPhoto, restoreOriginalPhoto } from '../use-cases/cards/change-card-photo';
 import { deleteCustomCard } from '../use-cases/cards/delete-custom-card';
 import { hideCard, showCard } from '../use-cases/cards/hide-card';
 

@@ -10,7 +10,7 @@ import { RoundButton } from '../components/ui/round-button';
 import type { FixedDeckId } from '../domain/deck';
 import type { LibraryCard } from '../domain/library-card';
 import { useCardBrowser } from '../hooks/use-card-browser';
-import { useDeckTitles } from '../hooks/use-library';
+import { useDeckTitles } from '../hooks/use-deck-titles';
 import { useSafeSize } from '../hooks/use-safe-size';
 import { useScreenNavigation } from '../hooks/use-screen-navigation';
 import { useMessages } from '../hooks/use-settings';

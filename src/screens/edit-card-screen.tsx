@@ -1,15 +1,13 @@
-import { useNavigation, useRouter } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactElement } from 'react';
 import { CardDetailFields } from '../components/card-form/card-detail-fields';
 import { ActionButton } from '../components/ui/action-button';
-import { ConfirmationDialog } from '../components/ui/confirmation-dialog';
+import { DiscardGuard } from '../components/ui/discard-guard';
 import { ProblemNotice } from '../components/ui/notice';
 import { PageHeader, PageScroll, ParentPage } from '../components/ui/parent-page';
 import { hasWordError, validateWords, type CustomCard } from '../domain/custom-card';
 import { isCustomCard } from '../domain/library-card';
-import { useIsGateOpen } from '../hooks/use-gate-lock';
 import { useCard } from '../hooks/use-library';
+import { useScreenNavigation } from '../hooks/use-screen-navigation';
 import { useLanguage, useMessages } from '../hooks/use-settings';
 import { useTask } from '../hooks/use-task';
 import { editCustomCard, type CustomCardDetails } from '../use-cases/cards/update-custom-card';
@@ -22,26 +20,19 @@ export function EditCardScreen({ cardId }: { cardId: string }): ReactElement {
 
 function CardEditor({ card }: { card: CustomCard }): ReactElement {
   const { cardForm, common } = useMessages();
-  const router = useRouter();
-  const navigation = useNavigation();
-  const isGateOpen = useIsGateOpen();
+  const { goBack } = useScreenNavigation();
   const { isPending, problem, runTask } = useTask();
   const [details, setDetails] = useState<CustomCardDetails>(card);
   const [isSaved, setIsSaved] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const errors = validateWords(details, useLanguage());
   const hasChanges = (['wordEn', 'wordEs', 'deckId'] as const).some(
     (key) => details[key] !== card[key],
   );
 
-  usePreventRemove(hasChanges && !isSaved && isGateOpen, ({ data }) => {
-    setBlockedAction(data.action);
-  });
-
   // Leaves only after a render in which removal is no longer prevented.
   useEffect(() => {
-    if (isSaved) router.back();
-  }, [isSaved, router]);
+    if (isSaved) goBack();
+  }, [goBack, isSaved]);
 
   const handleSave = (): void => {
     if (hasWordError(errors)) return;
@@ -55,7 +46,7 @@ function CardEditor({ card }: { card: CustomCard }): ReactElement {
 
   return (
     <ParentPage
-      header={<PageHeader title={cardForm.editTitle} onBack={router.back} />}
+      header={<PageHeader title={cardForm.editTitle} />}
       footer={
         <>
           <ProblemNotice problem={problem} />
@@ -73,19 +64,7 @@ function CardEditor({ card }: { card: CustomCard }): ReactElement {
           }}
         />
       </PageScroll>
-      {blockedAction && (
-        <ConfirmationDialog
-          title={cardForm.discardTitle}
-          body={cardForm.discardBody}
-          confirmLabel={cardForm.discardConfirm}
-          onConfirm={() => {
-            navigation.dispatch(blockedAction);
-          }}
-          onClose={() => {
-            setBlockedAction(null);
-          }}
-        />
-      )}
+      <DiscardGuard hasChanges={hasChanges && !isSaved} />
     </ParentPage>
   );
 }

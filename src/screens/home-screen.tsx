@@ -6,7 +6,7 @@ import { RoundButton } from '../components/ui/round-button';
 import { SafeArea } from '../components/ui/safe-area';
 import { DECKS } from '../data/generated/catalog';
 import { calculateWordFontSize } from '../domain/word-fit';
-import { useDeckTitles } from '../hooks/use-library';
+import { useDeckTitles } from '../hooks/use-deck-titles';
 import { useSafeSize } from '../hooks/use-safe-size';
 import { useScreenNavigation } from '../hooks/use-screen-navigation';
 import { useMessages } from '../hooks/use-settings';

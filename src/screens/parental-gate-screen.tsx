@@ -11,10 +11,7 @@ import { useLanguage, useMessages } from '../hooks/use-settings';
 import { capitalizeText } from '../i18n/format';
 import { spellNumber } from '../i18n/number-words';
 import { colors } from '../theme/colors';
-import { radius, spacing } from '../theme/spacing';
-
-/** Below this height the lock icon is left out and the keys are shorter. */
-const COMPACT_HEIGHT = 700;
+import { COMPACT_HEIGHT, radius, spacing } from '../theme/spacing';
 
 interface ParentalGateScreenProps {
   onPass: () => void;

@@ -7,7 +7,8 @@ import { PageHeader, PageScroll, ParentPage } from '../components/ui/parent-page
 import { ProgressTrack } from '../components/ui/progress-track';
 import { FIXED_DECK_IDS, type FixedDeckId } from '../domain/deck';
 import { listVisibleCards } from '../domain/deck-order';
-import { useDeckTitles, useLibrary } from '../hooks/use-library';
+import { useDeckTitles } from '../hooks/use-deck-titles';
+import { useLibrary } from '../hooks/use-library';
 import { useRecordings } from '../hooks/use-recordings';
 import { useScreenNavigation } from '../hooks/use-screen-navigation';
 import { useLanguage, useMessages } from '../hooks/use-settings';
@@ -78,6 +79,7 @@ function DeckRecorder({ deckId }: { deckId: FixedDeckId }): ReactElement {
   return (
     <CardRecorder
       key={card.id}
+      shouldConfirmExit
       card={card}
       header={header}
       saveLabel={recorder.saveAndNext}

@@ -7,7 +7,7 @@ import { useStackOptions } from '../hooks/use-stack-options';
 
 export function RootNavigator(): ReactElement | null {
   const isReady = useAppStartup();
-  const screenOptions = useStackOptions();
+  const { screenOptions, modalOptions } = useStackOptions();
   if (!isReady) return null;
 
   return (
@@ -18,9 +18,9 @@ export function RootNavigator(): ReactElement | null {
         <Stack.Screen
           name="deck/[deckId]"
           // On iOS 26 a right swipe anywhere would otherwise close the viewer.
-          options={{ gestureEnabled: false, animation: 'fade', animationDuration: 200 }}
+          options={{ gestureEnabled: false, animation: 'fade' }}
         />
-        <Stack.Screen name="record/[cardId]" options={{ presentation: 'fullScreenModal' }} />
+        <Stack.Screen name="record/[cardId]" options={modalOptions} />
       </Stack>
     </GestureHandlerRootView>
   );

@@ -16,11 +16,11 @@ export function SettingsNavigator(): ReactElement {
   );
 }
 
-/** No screen here is a native modal, which the gate could not cover when it asks again. */
 function SettingsStack(): ReactElement {
   const context = useAppContext();
   const navigation = useNavigation();
   const isGateOpen = useIsGateOpen();
+  const { screenOptions, modalOptions } = useStackOptions();
 
   useEffect(() => {
     if (!isGateOpen) return;
@@ -29,5 +29,12 @@ function SettingsStack(): ReactElement {
     });
   }, [context, isGateOpen, navigation]);
 
-  return <Stack screenOptions={useStackOptions()} />;
+  return (
+    <Stack screenOptions={screenOptions}>
+      <Stack.Screen name="index" />
+      <Stack.Screen name="record/[cardId]" options={modalOptions} />
+      <Stack.Screen name="record-deck/[deckId]" options={modalOptions} />
+      <Stack.Screen name="add-card/record" options={modalOptions} />
+    </Stack>
+  );
 }

@@ -15,19 +15,16 @@ import { useHasMicrophone } from '../hooks/use-has-microphone';
 import { useRecordedCards } from '../hooks/use-recordings';
 import { useMessages } from '../hooks/use-settings';
 import { useSettingsEditor } from '../hooks/use-settings-editor';
-import { useTask } from '../hooks/use-task';
 import { LANGUAGE_NAMES } from '../i18n/messages';
-import { deleteAllRecordings } from '../use-cases/recordings/delete-recording';
 
 type SwitchKey = Exclude<keyof Settings, 'language' | 'autoForwardSec'>;
 
 export function SettingsScreen(): ReactElement {
   const { settings: text, about, cardForm, cards, recordDeck, recordings } = useMessages();
-  const { settings, changeSettings, ...editor } = useSettingsEditor();
-  const deletion = useTask();
+  const { settings, problem, changeSettings, stepInterval, deleteAllRecordings } =
+    useSettingsEditor();
   const recordingCount = useRecordedCards().length;
   const hasMicrophone = useHasMicrophone();
-  const problem = editor.problem ?? deletion.problem;
 
   const renderSwitch = (key: SwitchKey, icon: IconName, label: string): ReactElement => (
     <SwitchRow
@@ -65,12 +62,7 @@ export function SettingsScreen(): ReactElement {
         </RowGroup>
         <RowGroup title={text.autoForward}>
           {renderSwitch('autoForward', 'play-forward-outline', text.autoForwardSwitch)}
-          <IntervalRow
-            seconds={settings.autoForwardSec}
-            onChange={(autoForwardSec) => {
-              changeSettings({ autoForwardSec });
-            }}
-          />
+          <IntervalRow seconds={settings.autoForwardSec} onStep={stepInterval} />
         </RowGroup>
         <RowGroup
           title={text.yourVoice}
@@ -86,11 +78,7 @@ export function SettingsScreen(): ReactElement {
             value={recordingCount > 0 ? String(recordingCount) : undefined}
             href="/settings/recordings"
           />
-          <DeleteAllRecordingsRow
-            onConfirm={() => {
-              deletion.runTask(deleteAllRecordings);
-            }}
-          />
+          <DeleteAllRecordingsRow onConfirm={deleteAllRecordings} />
         </RowGroup>
         <RowGroup title={text.yourCards} hint={text.cardsHint}>
           <LinkRow icon="grid-outline" label={cards.title} href="/settings/cards" />

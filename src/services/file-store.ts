@@ -6,6 +6,8 @@ export interface FileStore {
   listFiles: (directory: string) => Promise<string[]>;
   hasFile: (path: string) => Promise<boolean>;
   readBytes: (path: string) => Promise<Uint8Array>;
+  /** Reads a bundled text file. */
+  readAssetText: (assetId: number) => Promise<string>;
   /** Returns epoch milliseconds. */
   getModifiedAt: (path: string) => Promise<number>;
   /** Copies a temporary file to `path`. A failure can leave a partial file. */

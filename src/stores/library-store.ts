@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { CARDS } from '../data/generated/catalog';
 import type { CustomCard } from '../domain/custom-card';
 import type { CardCollection } from '../domain/deck-order';
-import type { LibraryCard } from '../domain/library-card';
+import { isCustomCard, type LibraryCard } from '../domain/library-card';
 import type { StoredPhoto } from '../domain/photo';
 
 interface CardLists {
@@ -32,4 +32,9 @@ export function createLibraryStore(): StoreApi<LibraryState> {
     photoOverrides: {},
     unreadableCardCount: 0,
   }));
+}
+
+/** Returns the photo of a custom card, or the override of a built-in card. */
+export function findStoredPhoto(library: LibraryState, card: LibraryCard): StoredPhoto | undefined {
+  return isCustomCard(card) ? card.photo : library.photoOverrides[card.id];
 }

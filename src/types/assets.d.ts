@@ -14,3 +14,8 @@ declare module '*.m4a' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.txt' {
+  const assetId: number;
+  export default assetId;
+}

@@ -11,7 +11,10 @@ export interface AppContext {
   repositories: Repositories;
   stores: Stores;
   playerPool: PlayerPool;
-  /** Runs storage tasks one at a time, in order. A queued task must not await another. */
+  /**
+   * Runs storage tasks one at a time, in order. A task that awaits another task deadlocks, so it
+   * calls the functions named `…InQueue`, which do not queue themselves.
+   */
   storageQueue: LimitFunction;
 }
 

@@ -1,9 +1,9 @@
 import { buildCardLists } from '../stores/library-store';
 import { buildRecordingState } from '../stores/recording-store';
 import type { AppContext } from './app-context';
-import { deleteSupersededPhotos } from './cards/card-photos';
-import { purgeCustomCard } from './cards/delete-custom-card';
-import { reconcileRecordings } from './recordings/reconcile-recordings';
+import { deleteSupersededPhotosInQueue } from './cards/photo-files';
+import { purgeCustomCardInQueue } from './cards/delete-custom-card';
+import { reconcileRecordingsInQueue } from './recordings/reconcile-recordings';
 
 /** Loads what Home needs. It never rejects: a failed read leaves the default settings. */
 export async function loadStartupState(context: AppContext): Promise<void> {
@@ -36,9 +36,9 @@ export function loadFamilyData(context: AppContext): Promise<void> {
     });
 
     for (const cardId of customCards?.tombstoneIds ?? []) {
-      await purgeCustomCard(context, cardId).catch(console.warn);
+      await purgeCustomCardInQueue(context, cardId).catch(console.warn);
     }
-    await reconcileRecordings(context).catch(console.warn);
-    await deleteSupersededPhotos(context).catch(console.warn);
+    await reconcileRecordingsInQueue(context).catch(console.warn);
+    await deleteSupersededPhotosInQueue(context).catch(console.warn);
   });
 }

@@ -39,8 +39,3 @@ export async function diagnoseFailure(
   const availableBytes = await context.services.files.getAvailableBytes().catch(() => Infinity);
   return availableBytes < LOW_DISK_SPACE_BYTES ? 'diskFull' : defaultProblem;
 }
-
-/** A file that cannot be deleted now is deleted at the next start. */
-export function discardDraft(context: AppContext, draft: { uri: string } | null): void {
-  if (draft) context.services.files.deleteTemporaryFile(draft.uri).catch(console.warn);
-}

@@ -6,13 +6,9 @@ import { runSaveTask } from './storage-task';
 /** The store changes only after the write, so a screen never shows a setting that was not saved. */
 export function updateSettings(
   context: AppContext,
-  change: Partial<Settings>,
+  change: (stored: Settings) => Settings,
 ): Promise<Problem | null> {
   return runSaveTask(context, async () => {
-    const settings = await context.repositories.settings.update((stored) => ({
-      ...stored,
-      ...change,
-    }));
-    context.stores.settings.setState(settings);
+    context.stores.settings.setState(await context.repositories.settings.update(change));
   });
 }

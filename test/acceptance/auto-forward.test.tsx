@@ -1,6 +1,6 @@
 import { advanceTime, launchApp, pressButton, setAppStatus } from '../drivers/app-driver';
 import { goBack } from '../drivers/parent-driver';
-import { getShownWord, swipeCard, tapCard } from '../drivers/viewer-driver';
+import { getShownWord, sendTouch, swipeCard, tapCard } from '../drivers/viewer-driver';
 import { FakeDevice } from '../fakes/fake-device';
 
 async function openDeck(title: string, device = new FakeDevice()) {
@@ -35,6 +35,15 @@ describe('AutoForward', () => {
     await advanceTime(2000);
     await swipeCard('left');
     await expectTurnAfter(3000);
+  });
+
+  it('turns one card when it advances during a swipe', async () => {
+    await openDeck('Numbers');
+    await advanceTime(2800);
+    await sendTouch('down', { id: 0, x: 300, y: 300 });
+    await advanceTime(500);
+    await sendTouch('up', { id: 0, x: 100, y: 300 });
+    expect(getShownWord()).toBe('two');
   });
 
   it('does not restart the interval after a tap', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { CARDS } from '../../src/data/generated/catalog';
 import {
+  advanceTime,
   findButton,
   getButton,
   launchApp,
@@ -24,6 +25,13 @@ describe('the card grid', () => {
     await selectOption('Numbers');
     expect(getButton('three')).toBeOnTheScreen();
     expect(findButton('dog')).toBeNull();
+  });
+
+  it('leaves Ñ out in English', async () => {
+    await launchApp();
+    await openCards();
+    await selectOption('Alphabets');
+    expect(screen.getByText('26 cards')).toBeOnTheScreen();
   });
 
   it.each(['lion', '  LEON ', 'león'])('finds a card by "%s"', async (query) => {
@@ -155,6 +163,15 @@ describe('a photo override', () => {
     await pressButton('Use our photo');
     expect(disk.values.size).toBe(0);
     expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('ignores a pick from a picker that was left open for five minutes', async () => {
+    const { disk, photoPicker } = await launchApp(new FakeDevice().storePhotoOverride('dog'));
+    photoPicker.delayMs = 300_000;
+    await openCard('dog');
+    await pressButton('Change photo');
+    await advanceTime(300_000);
+    expect(String(disk.readUri(getShownPhotoUri()))).toBe('photo-dog');
   });
 
   it('reports an unreadable image', async () => {

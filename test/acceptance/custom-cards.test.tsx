@@ -82,6 +82,13 @@ describe('adding a card', () => {
     expect(screen.getByLabelText('Word in Spanish')).toHaveDisplayValue('abuela');
   });
 
+  it('does not let a suggestion overwrite a typed word', async () => {
+    await openForm();
+    await typeText('Word in English', 'Auntie Rosa');
+    await selectOption('Grandma');
+    expect(screen.getByLabelText('Word in English')).toHaveDisplayValue('Auntie Rosa');
+  });
+
   it('keeps the entered word when the parent leaves the form and returns', async () => {
     await fillForm('Grandma');
     await goBack();

@@ -146,10 +146,10 @@ describe('saving and deleting', () => {
     expect(readStoredLabel(device)).toBe('recording-dog');
   });
 
-  it('deletes an unsaved take and keeps the saved recording', async () => {
+  it('discards an unsaved take and keeps the saved recording', async () => {
     const { audio } = await openRecorder(new FakeDevice().storeRecording('dog'));
     await recordTake(1000);
-    await pressButton('Delete');
+    await pressButton('Discard');
     await pressButton('Play');
     expect(audio.takePlayedClips()).toEqual(['recording-dog']);
   });

@@ -66,6 +66,22 @@ describe('an unplayable recording', () => {
     expect(disk.listPaths()).toEqual(['recordings/dog.m4a.corrupt']);
   });
 
+  it('is set aside when its header is valid and only its audio fails', async () => {
+    const { audio, disk } = await launchApp(new FakeDevice().storeRecording('dog'));
+    audio.canDecode = (name) => name !== 'recording-dog';
+    await pressButton('Animals');
+    await advanceTime(5000);
+    expect(disk.listPaths()).toEqual(['recordings/dog.m4a.corrupt']);
+  });
+
+  it('keeps its entry when no clip at all can play', async () => {
+    const { audio } = await launchApp(new FakeDevice().storeRecording('dog'));
+    audio.canDecode = () => false;
+    await pressButton('Animals');
+    await advanceTime(5000);
+    expect(hasRecordingIndicator()).toBe(true);
+  });
+
   it('keeps its entry after a playback timeout', async () => {
     const { audio } = await launchApp(new FakeDevice().storeRecording('dog'));
     audio.isFinishReported = false;
@@ -159,6 +175,17 @@ describe('Record a deck', () => {
     await goBack(2);
     await pressButton('Numbers');
     expect(hasRecordingIndicator()).toBe(true);
+  });
+
+  it('asks before Done discards an unsaved recording', async () => {
+    await openNumbers();
+    await recordTake(1000);
+    await pressButton('Done');
+    await pressDialogButton('Cancel');
+    expect(getButton('Save and next')).toBeEnabled();
+    await pressButton('Done');
+    await pressDialogButton('Discard');
+    expect(getButton('Numbers, 0 of 10 recorded')).toBeOnTheScreen();
   });
 
   it('says how many cards were skipped at the end', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import appConfig from '../../app.json';
 import { CREDITS, LICENSES } from '../../src/data/generated/credits';
 import {
@@ -53,6 +53,13 @@ describe('Settings', () => {
   ])('stops the interval at %i seconds', async (autoForwardSec, buttonName) => {
     await launchSettings(new FakeDevice().storeSettings({ autoForwardSec }));
     expect(getButton(buttonName)).toBeDisabled();
+  });
+
+  it('counts each of several taps that come before the first write ends', async () => {
+    await launchSettings();
+    const button = getButton('More time per card');
+    for (let count = 0; count < 4; count += 1) fireEvent.press(button);
+    expect(await screen.findByText('10 s')).toBeOnTheScreen();
   });
 
   it('reports a failed write and keeps showing the stored value', async () => {

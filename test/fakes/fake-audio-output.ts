@@ -32,6 +32,7 @@ export class FakeAudioOutput implements AudioOutput {
   isConfigured = false;
   /** When false, a clip never reports its end, as after unplugging headphones. */
   isFinishReported = true;
+  canDecode: (name: string) => boolean = () => true;
   private readonly playbacks = new Map<ClipPlayer, Playback>();
 
   constructor(private readonly disk: FakeDisk) {}
@@ -84,7 +85,7 @@ export class FakeAudioOutput implements AudioOutput {
 
   private startPlayback(player: ClipPlayer, clip: LoadedClip, onEnd: Playback['onEnd']) {
     const { name, durationMs } = clip;
-    if (durationMs === null) {
+    if (durationMs === null || !this.canDecode(name)) {
       onEnd('failed');
       return;
     }

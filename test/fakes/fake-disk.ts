@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import type { FileStore } from '../../src/services/file-store';
 import type { KeyValueStorage } from '../../src/services/key-value-storage';
 
@@ -86,6 +87,8 @@ export class FakeDisk {
         ),
       hasFile: (path) => run({ name: 'hasFile', target: path }, () => files.has(path)),
       readBytes: (path) => run({ name: 'readBytes', target: path }, () => this.getFile(path).bytes),
+      // In tests an asset id is the file's path from the project root.
+      readAssetText: async (assetId) => readFileSync(`.${assetId}`, 'utf8'),
       getModifiedAt: (path) =>
         run({ name: 'getModifiedAt', target: path }, () => this.getFile(path).modifiedAt),
       importFile: (uri, path) =>

@@ -1,6 +1,6 @@
 import { getCardWord } from '../../src/domain/library-card';
 import { createAppContext, type AppContext } from '../../src/use-cases/app-context';
-import { findStoredPhoto } from '../../src/use-cases/cards/card-photos';
+import { findStoredPhoto } from '../../src/stores/library-store';
 import { loadFamilyData } from '../../src/use-cases/load-app-state';
 import type { FakeDevice } from '../fakes/fake-device';
 import type { Fault } from '../fakes/fake-disk';

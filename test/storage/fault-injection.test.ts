@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import type { Problem } from '../../src/domain/problem';
 import type { AppContext } from '../../src/use-cases/app-context';
 import { addCustomCard } from '../../src/use-cases/cards/add-custom-card';
-import { changeCardPhoto, restoreOriginalPhoto } from '../../src/use-cases/cards/card-photos';
+import { changeCardPhoto, restoreOriginalPhoto } from '../../src/use-cases/cards/change-card-photo';
 import { deleteCustomCard } from '../../src/use-cases/cards/delete-custom-card';
 import { editCustomCard } from '../../src/use-cases/cards/update-custom-card';
 import {

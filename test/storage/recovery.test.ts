@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { changeCardPhoto } from '../../src/use-cases/cards/card-photos';
+import { changeCardPhoto } from '../../src/use-cases/cards/change-card-photo';
 import {
   deleteAllRecordings,
   deleteRecording,
@@ -64,7 +64,7 @@ describe('the recording index', () => {
     const device = new FakeDevice().storeRecording('dog');
     const context = await startApp(device);
     device.disk.selectFault = ({ name }) => (name === 'readBytes' ? 'failure' : undefined);
-    await dropUnplayableRecording(context, device.disk.readJson('recordingIndex')[0]);
+    await dropUnplayableRecording(context, device.disk.readJson('recordingIndex')[0], true);
     expect(describeCards(device, context)).toEqual({ dog: DOG });
   });
 
@@ -74,7 +74,7 @@ describe('the recording index', () => {
     const [oldEntry] = device.disk.readJson('recordingIndex');
     vi.advanceTimersByTime(1000);
     await saveRecording(context, 'dog', createDraftRecording(device, 'new'));
-    await dropUnplayableRecording(context, oldEntry);
+    await dropUnplayableRecording(context, oldEntry, true);
     expect(describeCards(device, context).dog?.voice).toBe('new');
   });
 });

@@ -1,7 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { License } from '../../src/domain/credit';
 import { CONTENT_DIRECTORY } from './paths';
 
 function getLicensePath(licenseId: string): string {
@@ -13,7 +12,7 @@ export function hasLicense(licenseId: string): boolean {
 }
 
 /** A license file holds the license's name, an empty line and the text. */
-export function readLicense(licenseId: string): License {
-  const [name = '', ...lines] = readFileSync(getLicensePath(licenseId), 'utf8').split(/\r?\n/);
-  return { id: licenseId, name, text: lines.join('\n').trim() };
+export function readLicenseName(licenseId: string): string {
+  const [name = ''] = readFileSync(getLicensePath(licenseId), 'utf8').split(/\r?\n/);
+  return name;
 }

@@ -35,7 +35,7 @@ it.each([
   'dev/browser/browser-microphone.ts',
   'test/fakes/fake-disk.ts',
   'tools/content-builder/paths.ts',
-  'src/data/device/fakes/fake-expo-audio.ts',
+  'bench/entry/index.tsx',
   'src/domain/settings.test.ts',
 ])('rejects the development file %s', (sourcePath) => {
   expect(findViolations({ ...EXPORT_AT_LIMITS, sourcePaths: [sourcePath] })).toEqual([

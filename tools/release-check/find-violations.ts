@@ -5,7 +5,7 @@ const BYTES_PER_MB = 1_000_000;
 const MAX_BYTECODE_BYTES = 4 * BYTES_PER_MB;
 const MAX_EXPORT_BYTES = 40 * BYTES_PER_MB;
 
-const DEVELOPMENT_PATH_PATTERN = /^(dev|e2e|test|tools)\/|^src\/.*(\/fakes\/|\.test\.)/;
+const DEVELOPMENT_PATH_PATTERN = /^(bench|dev|e2e|test|tools)\/|^src\/.*\.test\./;
 const FONT_PATH_PATTERN = /\.(otf|ttf|woff2?)$/;
 
 const USED_FONTS = [

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CUSTOMIZABLE_DECK_IDS, type WordErrors } from '../../domain/custom-card';
 import type { Language } from '../../domain/language';
-import { useDeckTitles } from '../../hooks/use-library';
+import { useDeckTitles } from '../../hooks/use-deck-titles';
 import { useLanguage, useMessages } from '../../hooks/use-settings';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';

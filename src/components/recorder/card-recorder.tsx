@@ -15,6 +15,7 @@ interface CardRecorderProps {
   card: LibraryCard;
   header: ReactNode;
   saveLabel: string;
+  shouldConfirmExit?: boolean;
   onSaved: () => void;
   onDeleted?: () => void;
 }
@@ -35,6 +36,7 @@ export function CardRecorder(props: CardRecorderProps): ReactElement {
         header={props.header}
         appearance={appearance}
         saveLabel={props.saveLabel}
+        shouldConfirmExit={props.shouldConfirmExit}
         instruction={getCardLetter(card) === null ? undefined : recorder.letterHint}
         problem={deletion.problem}
         savedRecording={

@@ -13,6 +13,7 @@ import { Touchable } from '../ui/touchable';
 interface RecorderControlsProps {
   session: RecorderSession;
   status: RecorderStatus;
+  deleteLabel: string;
   recordButtonSize: number;
   /** Undefined when there is nothing to play. */
   onPlay: (() => void) | undefined;
@@ -36,7 +37,7 @@ export function RecorderControls(props: RecorderControlsProps): ReactElement {
 
   return (
     <View style={styles.controls}>
-      <Control label={common.delete} isEnabled={isReady} onPress={props.onDelete}>
+      <Control label={props.deleteLabel} isEnabled={isReady} onPress={props.onDelete}>
         <SideIcon name="trash-outline" color={colors.destructive} />
       </Control>
       <Control
@@ -44,7 +45,7 @@ export function RecorderControls(props: RecorderControlsProps): ReactElement {
         isEnabled={isReady || isRecording}
         onPress={handleRecordPress}
       >
-        <View style={[styles.halo, isRecording && styles.activeHalo]}>
+        <View style={[styles.ring, isRecording && styles.activeRing]}>
           <IconBadge
             isRound
             name={isRecording ? 'stop' : 'mic'}
@@ -110,8 +111,8 @@ const styles = StyleSheet.create({
     minWidth: 96,
     paddingHorizontal: spacing.xs,
   },
-  halo: { borderRadius: radius.full, padding: 6 },
-  activeHalo: { backgroundColor: colors.recordingSoft },
+  ring: { borderRadius: radius.full, padding: 6 },
+  activeRing: { backgroundColor: colors.recordingSoft },
   sideIcon: {
     alignItems: 'center',
     backgroundColor: colors.surface,

@@ -11,6 +11,7 @@ import { createClip } from '../../use-cases/playback/card-clips';
 import type { Clip } from '../../use-cases/playback/player-pool';
 import { CardPreview } from '../card/card-preview';
 import { ActionButton } from '../ui/action-button';
+import { DiscardGuard } from '../ui/discard-guard';
 import { PageScroll, ParentPage } from '../ui/parent-page';
 import { LevelMeter } from './level-meter';
 import { RecorderControls } from './recorder-controls';
@@ -27,6 +28,8 @@ interface RecorderPageProps {
   appearance: CardAppearance;
   saveLabel: string;
   instruction?: string;
+  /** For a screen whose exit is not labelled Cancel. */
+  shouldConfirmExit?: boolean;
   savedRecording?: SavedRecording;
   /** A problem from outside the recorder, such as a failed deletion. */
   problem?: Problem | null;
@@ -38,7 +41,7 @@ interface RecorderPageProps {
 /** The recorder for one card. Delete and Play act on the draft if there is one. */
 export function RecorderPage(props: RecorderPageProps): ReactElement {
   const { savedRecording } = props;
-  const { recorder } = useMessages();
+  const { common, discard, recorder } = useMessages();
   const { session, state } = useRecorder();
   const { status, draft, samples } = state;
   const layout = useRecorderLayout();
@@ -67,6 +70,7 @@ export function RecorderPage(props: RecorderPageProps): ReactElement {
       <RecorderControls
         session={session}
         status={status}
+        deleteLabel={draft ? discard.confirmLabel : common.delete}
         recordButtonSize={layout.recordButtonSize}
         onPlay={clip && handlePlay}
         onDelete={draft || savedRecording?.onDelete ? handleDelete : undefined}
@@ -101,6 +105,7 @@ export function RecorderPage(props: RecorderPageProps): ReactElement {
           />
         )}
       </PageScroll>
+      {props.shouldConfirmExit && <DiscardGuard hasChanges={draft !== null} />}
     </ParentPage>
   );
 }

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getCardWord, type LibraryCard } from '../../domain/library-card';
-import { useDeckTitles } from '../../hooks/use-library';
+import { useDeckTitles } from '../../hooks/use-deck-titles';
 import { useLanguage, useMessages } from '../../hooks/use-settings';
 import { formatSeconds } from '../../i18n/format';
 import { colors } from '../../theme/colors';

@@ -9,10 +9,10 @@ import { ROW_ICON_SIZE, RowContent } from '../ui/row-content';
 
 interface IntervalRowProps {
   seconds: number;
-  onChange: (seconds: number) => void;
+  onStep: (deltaSec: number) => void;
 }
 
-export function IntervalRow({ seconds, onChange }: IntervalRowProps): ReactElement {
+export function IntervalRow({ seconds, onStep }: IntervalRowProps): ReactElement {
   const { settings } = useMessages();
   return (
     <RowContent
@@ -25,7 +25,7 @@ export function IntervalRow({ seconds, onChange }: IntervalRowProps): ReactEleme
         label={settings.decreaseInterval}
         isDisabled={seconds <= MIN_AUTO_FORWARD_SEC}
         onPress={() => {
-          onChange(seconds - 1);
+          onStep(-1);
         }}
       />
       <ParentText aria-live="polite" variant="strong" isCentered style={styles.value}>
@@ -37,7 +37,7 @@ export function IntervalRow({ seconds, onChange }: IntervalRowProps): ReactEleme
         label={settings.increaseInterval}
         isDisabled={seconds >= MAX_AUTO_FORWARD_SEC}
         onPress={() => {
-          onChange(seconds + 1);
+          onStep(1);
         }}
       />
     </RowContent>

@@ -10,6 +10,7 @@ interface ChipListProps<Item> {
   items: readonly Item[];
   getLabel: (item: Item) => string;
   isSelected: (item: Item) => boolean;
+  isDisabled?: boolean;
   onSelect: (item: Item) => void;
 }
 
@@ -33,6 +34,7 @@ export function ChipList<Item>(props: ChipListProps<Item>): ReactElement {
             key={label}
             role="radio"
             aria-checked={isSelected}
+            disabled={props.isDisabled}
             onPress={() => {
               props.onSelect(item);
             }}

@@ -31,15 +31,14 @@ export function ParentPage({ header, footer, children }: ParentPageProps): React
 interface PageHeaderProps {
   title: string;
   trailing?: ReactNode;
-  onBack?: () => void;
 }
 
-export function PageHeader({ title, trailing, onBack }: PageHeaderProps): ReactElement {
+export function PageHeader({ title, trailing }: PageHeaderProps): ReactElement {
   const { common } = useMessages();
   const { goBack } = useScreenNavigation();
   return (
     <View style={styles.titleRow}>
-      <RoundButton icon="chevron-back" label={common.back} onPress={onBack ?? goBack} />
+      <RoundButton icon="chevron-back" label={common.back} onPress={goBack} />
       <ParentText role="heading" variant="title" style={styles.title}>
         {title}
       </ParentText>

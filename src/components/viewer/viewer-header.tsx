@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useOpenRecorder } from '../../hooks/use-gate-exemption';
+import { useOpenRecorder } from '../../hooks/use-open-recorder';
 import { useHasMicrophone } from '../../hooks/use-has-microphone';
 import { useScreenNavigation } from '../../hooks/use-screen-navigation';
 import { useMessages, useSetting } from '../../hooks/use-settings';

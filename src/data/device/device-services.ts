@@ -1,5 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../../services/services';
+import { deviceStorage } from './device-storage';
 import { deviceSystem } from './device-system';
 import { expoAudioOutput } from './expo-audio-output';
 import { expoFileStore } from './expo-file-store';
@@ -8,7 +8,7 @@ import { createExpoPhotoPicker } from './expo-photo-picker';
 
 export function createDeviceServices(): Services {
   return {
-    storage: AsyncStorage,
+    storage: deviceStorage,
     files: expoFileStore,
     audioOutput: expoAudioOutput,
     microphone: expoMicrophone,

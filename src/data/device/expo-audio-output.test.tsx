@@ -1,11 +1,19 @@
 import { Platform } from 'react-native';
 import type { AudioSource } from '../../services/audio-output';
 import { expoAudioOutput } from './expo-audio-output';
-import { CLIP_DURATION_MS, CORRUPT_SOURCE } from './fakes/fake-audio-player';
-import { endCall, players, resetFakeExpoAudio, startCall } from './fakes/fake-expo-audio';
-import { nativeAudio } from './fakes/native-audio-state';
+import { CLIP_DURATION_MS, CORRUPT_SOURCE } from '../../../test/fakes/expo-audio/fake-audio-player';
+import {
+  endCall,
+  players,
+  resetFakeExpoAudio,
+  startCall,
+} from '../../../test/fakes/expo-audio/fake-expo-audio';
+import { nativeAudio } from '../../../test/fakes/expo-audio/native-audio-state';
 
-jest.mock('expo-audio', () => jest.requireActual('./fakes/fake-expo-audio').fakeExpoAudio);
+jest.mock(
+  'expo-audio',
+  () => jest.requireActual('../../../test/fakes/expo-audio/fake-expo-audio').fakeExpoAudio,
+);
 
 const DOG = 1;
 const CAT = 2;

@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { expoFileStore as files } from './expo-file-store';
 
@@ -32,6 +33,13 @@ describe('reading', () => {
 
   it('lists nothing in a missing directory', async () => {
     await expect(files.listFiles('recordings')).resolves.toEqual([]);
+  });
+
+  it('reads a bundled text from its local copy', async () => {
+    const { uri: localUri } = writeFile(Paths.cache, 'license.txt', 'MIT');
+    const asset = { downloadAsync: async () => ({ uri: 'content_licenses_mit', localUri }) };
+    jest.spyOn(Asset, 'fromModule').mockReturnValue(asset as unknown as Asset);
+    await expect(files.readAssetText(7)).resolves.toBe('MIT');
   });
 
   it('returns the modification time', async () => {

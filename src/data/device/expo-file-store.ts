@@ -1,4 +1,5 @@
 /* eslint-disable @typescript-eslint/require-await -- `async` turns a synchronous throw into a rejection. */
+import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStore } from '../../services/file-store';
 
@@ -29,6 +30,12 @@ export const expoFileStore: FileStore = {
   hasFile: async (path) => getFile(path).exists,
 
   readBytes: async (path) => getFile(path).bytes(),
+
+  async readAssetText(assetId) {
+    // On Android this copies the resource out of the app package. It uses no network.
+    const asset = await Asset.fromModule(assetId).downloadAsync();
+    return new File(asset.localUri ?? asset.uri).text();
+  },
 
   async getModifiedAt(path) {
     const { lastModified } = getFile(path);

@@ -4,11 +4,18 @@ import { createM4a } from '../../../test/fakes/m4a';
 import type { MeterSample } from '../../domain/recording';
 import { expoFileStore } from './expo-file-store';
 import { expoMicrophone } from './expo-microphone';
-import { FakeAudioRecorder } from './fakes/fake-audio-recorder';
-import { endCall, resetFakeExpoAudio, startCall } from './fakes/fake-expo-audio';
-import { nativeAudio } from './fakes/native-audio-state';
+import { FakeAudioRecorder } from '../../../test/fakes/expo-audio/fake-audio-recorder';
+import {
+  endCall,
+  resetFakeExpoAudio,
+  startCall,
+} from '../../../test/fakes/expo-audio/fake-expo-audio';
+import { nativeAudio } from '../../../test/fakes/expo-audio/native-audio-state';
 
-jest.mock('expo-audio', () => jest.requireActual('./fakes/fake-expo-audio').fakeExpoAudio);
+jest.mock(
+  'expo-audio',
+  () => jest.requireActual('../../../test/fakes/expo-audio/fake-expo-audio').fakeExpoAudio,
+);
 
 const MAX_DURATION_MS = 5000;
 const SETTLE_MS = 300;

@@ -1,4 +1,5 @@
 import type { CustomCard } from '../../domain/custom-card';
+import { compareNewestFirst } from '../../domain/newest-first';
 import type { KeyValueStorage } from '../../services/key-value-storage';
 import { parseJson } from './json-repository';
 import { parseCustomCard } from './stored-formats';
@@ -46,6 +47,6 @@ async function readAllRecords(storage: KeyValueStorage): Promise<CustomCardRecor
     else if (text === TOMBSTONE) records.tombstoneIds.push(cardId);
     else records.unreadableCount += 1;
   });
-  records.cards.sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1));
+  records.cards.sort(compareNewestFirst);
   return records;
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { CUSTOMIZABLE_DECK_IDS, type CustomCard } from '../../domain/custom-card';
 import type { StoredPhoto } from '../../domain/photo';
 import { getRecordingPath, type VoiceRecording } from '../../domain/recording';
@@ -12,7 +12,7 @@ const recordingSchema = z
     cardId: cardIdSchema,
     fileUri: z.string(),
     durationMs: z.number().nonnegative(),
-    createdAt: z.iso.datetime(),
+    createdAt: z.string().datetime(),
   })
   .refine((recording) => recording.fileUri === getRecordingPath(recording.cardId));
 
@@ -29,7 +29,7 @@ const customCardSchema = z
     wordEn: z.string(),
     wordEs: z.string(),
     photo: photoSchema,
-    createdAt: z.iso.datetime(),
+    createdAt: z.string().datetime(),
   })
   .refine((card) => card.wordEn !== '' || card.wordEs !== '');
 

@@ -5,10 +5,10 @@ import { createRandomId } from '../../domain/random-id';
 import type { DraftRecording } from '../../domain/recording';
 import { buildCardLists } from '../../stores/library-store';
 import type { AppContext } from '../app-context';
-import { writeRecording } from '../recordings/save-recording';
+import { writeRecordingInQueue } from '../recordings/save-recording';
 import { runSaveTask } from '../storage-task';
-import { writePhoto } from './card-photos';
-import { purgeCustomCard } from './delete-custom-card';
+import { writePhotoInQueue } from './photo-files';
+import { purgeCustomCardInQueue } from './delete-custom-card';
 import type { CustomCardDetails } from './update-custom-card';
 
 export interface NewCustomCard extends CustomCardDetails {
@@ -31,7 +31,7 @@ export async function addCustomCard(
     try {
       await writeCustomCard(context, cardId, newCard);
     } catch (error) {
-      await purgeCustomCard(context, cardId).catch(console.warn);
+      await purgeCustomCardInQueue(context, cardId).catch(console.warn);
       throw error;
     }
   });
@@ -42,8 +42,8 @@ async function writeCustomCard(
   cardId: string,
   newCard: NewCustomCard,
 ): Promise<void> {
-  await writeRecording(context, cardId, newCard.recording);
-  await writePhoto(context, { cardId, draft: newCard.photo }, async (photo) => {
+  await writeRecordingInQueue(context, cardId, newCard.recording);
+  await writePhotoInQueue(context, { cardId, draft: newCard.photo }, async (photo) => {
     const card = {
       id: cardId,
       deckId: newCard.deckId,

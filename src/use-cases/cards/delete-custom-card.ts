@@ -1,10 +1,10 @@
 import type { Problem } from '../../domain/problem';
 import { buildCardLists } from '../../stores/library-store';
 import type { AppContext } from '../app-context';
-import { removeRecordings } from '../recordings/delete-recording';
+import { deleteRecordingsInQueue } from '../recordings/delete-recording';
 import { runDeleteTask } from '../storage-task';
-import { deleteCardPhotos } from './card-photos';
-import { removeHiddenCardId } from './hide-card';
+import { deleteCardPhotosInQueue } from './photo-files';
+import { showCardInQueue } from './hide-card';
 
 export function deleteCustomCard(context: AppContext, cardId: string): Promise<Problem | null> {
   return runDeleteTask(context, async () => {
@@ -13,16 +13,16 @@ export function deleteCustomCard(context: AppContext, cardId: string): Promise<P
     context.stores.library.setState(({ customCards }) =>
       buildCardLists(customCards.filter((card) => card.id !== cardId)),
     );
-    await purgeCustomCard(context, cardId).catch(console.warn);
+    await purgeCustomCardInQueue(context, cardId).catch(console.warn);
   });
 }
 
-/** Removes everything stored for a card with a tombstone. The caller holds the storage queue. */
-export async function purgeCustomCard(context: AppContext, cardId: string): Promise<void> {
-  await removeRecordings(context, [cardId]);
-  await deleteCardPhotos(context, cardId);
+/** Removes everything stored for a card with a tombstone. */
+export async function purgeCustomCardInQueue(context: AppContext, cardId: string): Promise<void> {
+  await deleteRecordingsInQueue(context, [cardId]);
+  await deleteCardPhotosInQueue(context, cardId);
   if (context.stores.library.getState().hiddenCardIds.has(cardId)) {
-    await removeHiddenCardId(context, cardId);
+    await showCardInQueue(context, cardId);
   }
   await context.repositories.customCards.remove(cardId);
 }

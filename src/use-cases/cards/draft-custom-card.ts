@@ -2,27 +2,28 @@ import { EMPTY_DRAFT_CUSTOM_CARD } from '../../domain/custom-card';
 import type { Problem } from '../../domain/problem';
 import type { DraftRecording } from '../../domain/recording';
 import type { AppContext } from '../app-context';
-import { discardDraft } from '../storage-task';
-import { pickPhoto } from './card-photos';
+import { deleteDraftFile } from '../delete-draft-file';
+import { pickPhoto } from './pick-photo';
 
-export function pickDraftPhoto(context: AppContext): Promise<Problem | null> {
+export async function pickDraftPhoto(context: AppContext): Promise<Problem | null> {
   const store = context.stores.draftCustomCard;
-  return pickPhoto(context, (photo) => {
-    discardDraft(context, store.getState().photo);
+  const { photo, problem } = await pickPhoto(context);
+  if (photo) {
+    deleteDraftFile(context, store.getState().photo);
     store.setState({ photo });
-    return null;
-  });
+  }
+  return problem;
 }
 
 export function setDraftRecording(context: AppContext, recording: DraftRecording): void {
   const store = context.stores.draftCustomCard;
-  discardDraft(context, store.getState().recording);
+  deleteDraftFile(context, store.getState().recording);
   store.setState({ recording });
 }
 
 export function clearDraftCustomCard(context: AppContext): void {
   const store = context.stores.draftCustomCard;
-  discardDraft(context, store.getState().photo);
-  discardDraft(context, store.getState().recording);
+  deleteDraftFile(context, store.getState().photo);
+  deleteDraftFile(context, store.getState().recording);
   store.setState(EMPTY_DRAFT_CUSTOM_CARD);
 }

@@ -12,15 +12,14 @@ export async function hideCard(context: AppContext, card: LibraryCard): Promise<
 }
 
 export function showCard(context: AppContext, cardId: string): Promise<Problem | null> {
-  return runSaveTask(context, () => removeHiddenCardId(context, cardId));
+  return runSaveTask(context, () => showCardInQueue(context, cardId));
 }
 
 export function showAllCards(context: AppContext): Promise<Problem | null> {
   return runSaveTask(context, () => updateHiddenCardIds(context, () => []));
 }
 
-/** The caller holds the storage queue. */
-export function removeHiddenCardId(context: AppContext, cardId: string): Promise<void> {
+export function showCardInQueue(context: AppContext, cardId: string): Promise<void> {
   return updateHiddenCardIds(context, (cardIds) => cardIds.filter((id) => id !== cardId));
 }
 

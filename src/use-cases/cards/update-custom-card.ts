@@ -13,12 +13,14 @@ export function editCustomCard(
   details: CustomCardDetails,
 ): Promise<Problem | null> {
   return runSaveTask(context, () =>
-    updateCustomCard(context, cardId, { ...normalizeWords(details), deckId: details.deckId }),
+    updateCustomCardInQueue(context, cardId, {
+      ...normalizeWords(details),
+      deckId: details.deckId,
+    }),
   );
 }
 
-/** The caller holds the storage queue. */
-export async function updateCustomCard(
+export async function updateCustomCardInQueue(
   context: AppContext,
   cardId: string,
   change: Partial<CustomCard>,

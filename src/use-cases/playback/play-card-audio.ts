@@ -13,24 +13,27 @@ export function playCardVoice(
   card: LibraryCard,
   onEnd: (result: PlaybackResult) => void,
 ): void {
-  const playBuiltInVoice = (): void => {
+  const playBuiltInVoice = (onVoiceEnd: typeof onEnd): void => {
     const clip = findBuiltInVoiceClip(context, card);
-    if (clip) context.playerPool.play(clip, onEnd);
-    else onEnd('failed');
+    if (clip) context.playerPool.play(clip, onVoiceEnd);
+    else onVoiceEnd('failed');
   };
 
   const recording = context.stores.recordings.getState().recordings.get(card.id);
   if (!recording) {
-    playBuiltInVoice();
+    playBuiltInVoice(onEnd);
     return;
   }
   context.playerPool.play(getRecordingClip(context, recording), (result) => {
-    if (result === 'failed') {
-      playBuiltInVoice();
-      void dropUnplayableRecording(context, recording);
-    } else {
+    if (result !== 'failed') {
       onEnd(result);
+      return;
     }
+    void dropUnplayableRecording(context, recording, false);
+    playBuiltInVoice((voiceResult) => {
+      if (voiceResult === 'finished') void dropUnplayableRecording(context, recording, true);
+      onEnd(voiceResult);
+    });
   });
 }
 

@@ -77,10 +77,11 @@ export class PlayerPool {
   }
 
   private loadPlayer(clip: Clip): ClipPlayer {
-    const spareEntry = [...this.players].find(([key]) => !this.preloadedKeys.has(key));
-    if (this.players.size < POOL_SIZE || !spareEntry) return this.output.createPlayer(clip.source);
+    const evictableEntry = [...this.players].find(([key]) => !this.preloadedKeys.has(key));
+    if (this.players.size < POOL_SIZE || !evictableEntry)
+      return this.output.createPlayer(clip.source);
 
-    const [key, player] = spareEntry;
+    const [key, player] = evictableEntry;
     this.players.delete(key);
     this.stopPlayer(player);
     player.load(clip.source);

@@ -64,8 +64,9 @@ export class ViewerSession {
     this.playAudio();
   }
 
-  turnCard(direction: 1 | -1): void {
-    if (!this.isRunning) return;
+  /** Returns false, and does nothing, while the session is paused. */
+  turnCard(direction: 1 | -1): boolean {
+    if (!this.isRunning) return false;
     this.stopCard();
     // Before the player calls below, which block, so that their time does not delay the voice.
     this.flipTimer = setTimeout(() => {
@@ -82,6 +83,7 @@ export class ViewerSession {
       index: wrapIndex(position + direction, order.length),
     }));
     this.preloadClips();
+    return true;
   }
 
   /** Plays nothing, so a return from the background is silent. */

@@ -11,7 +11,7 @@ import type { AppContext } from '../app-context';
 import { runDeleteTask } from '../storage-task';
 
 export function deleteRecording(context: AppContext, cardId: string): Promise<Problem | null> {
-  return runDeleteTask(context, () => removeRecordings(context, [cardId]));
+  return runDeleteTask(context, () => deleteRecordingsInQueue(context, [cardId]));
 }
 
 /** Leaves the files of unknown cards alone: they may belong to a card whose record is damaged. */
@@ -24,7 +24,7 @@ export function deleteAllRecordings(context: AppContext): Promise<Problem | null
       ...paths.map(getCardIdFromPath),
     ]);
     const { cardsById } = stores.library.getState();
-    await removeRecordings(
+    await deleteRecordingsInQueue(
       context,
       [...cardIds].filter((cardId) => cardsById.has(cardId)),
     );
@@ -33,9 +33,9 @@ export function deleteAllRecordings(context: AppContext): Promise<Problem | null
 
 /**
  * Deletes the files before the entries, because a file without an entry is indexed again at the
- * next start. The caller holds the storage queue.
+ * next start.
  */
-export async function removeRecordings(
+export async function deleteRecordingsInQueue(
   context: AppContext,
   cardIds: readonly string[],
 ): Promise<void> {
@@ -48,12 +48,12 @@ export async function removeRecordings(
       deletedCardIds.add(cardId);
     }
   } finally {
-    await removeIndexEntries(context, deletedCardIds);
+    await removeIndexEntriesInQueue(context, deletedCardIds);
   }
 }
 
 /** Never rejects: the next start drops any stored entry whose file is gone. */
-export async function removeIndexEntries(
+export async function removeIndexEntriesInQueue(
   context: AppContext,
   cardIds: ReadonlySet<string>,
 ): Promise<void> {

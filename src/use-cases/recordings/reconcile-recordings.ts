@@ -9,8 +9,8 @@ import type { FileStore } from '../../services/file-store';
 import { buildRecordingState } from '../../stores/recording-store';
 import type { AppContext } from '../app-context';
 
-/** Makes the index match the files, which are the source of truth. The caller holds the queue. */
-export async function reconcileRecordings(context: AppContext): Promise<void> {
+/** Makes the index match the files, which are the source of truth. */
+export async function reconcileRecordingsInQueue(context: AppContext): Promise<void> {
   const { repositories, services, stores } = context;
   const paths = await recoverDirectory(services.files, RECORDINGS_DIRECTORY);
   const storedEntries = await repositories.recordingIndex.read().catch(console.warn);

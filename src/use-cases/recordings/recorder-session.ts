@@ -11,14 +11,15 @@ import type { Capture, CaptureResult } from '../../services/microphone';
 import type { AppStatus } from '../../services/system';
 import type { AppContext } from '../app-context';
 import type { Clip } from '../playback/player-pool';
-import { diagnoseFailure, discardDraft } from '../storage-task';
+import { deleteDraftFile } from '../delete-draft-file';
+import { diagnoseFailure } from '../storage-task';
 
 export type RecorderStatus =
   'idle' | 'requestingPermission' | 'starting' | 'recording' | 'playing' | 'saving';
 
 export interface RecorderState {
   status: RecorderStatus;
-  /** The latest usable take. A failed take does not replace it. */
+  /** The latest usable capture. A failed capture does not replace it. */
   draft: DraftRecording | null;
   /** The meter samples of the running capture, or else of `draft`. */
   samples: readonly MeterSample[];
@@ -101,7 +102,7 @@ export class RecorderSession {
 
   discardDraft(): void {
     this.stopPlayback();
-    discardDraft(this.context, this.store.getState().draft);
+    deleteDraftFile(this.context, this.store.getState().draft);
     this.store.setState({ draft: null, samples: [], problem: null });
   }
 
@@ -142,7 +143,7 @@ export class RecorderSession {
   private acceptResult(result: CaptureResult): Problem | null {
     if (result.status === 'interrupted') return 'recordingInterrupted';
     if (result.durationMs < MIN_RECORDING_MS) {
-      if (result.status === 'completed') discardDraft(this.context, result);
+      if (result.status === 'completed') deleteDraftFile(this.context, result);
       return 'tooShort';
     }
     if (result.status === 'empty') {
@@ -150,7 +151,7 @@ export class RecorderSession {
     }
 
     const { draft, samples } = this.store.getState();
-    discardDraft(this.context, draft);
+    deleteDraftFile(this.context, draft);
     const durationMs = Math.min(result.durationMs, MAX_RECORDING_MS);
     this.store.setState({ draft: { uri: result.uri, durationMs, isSilent: isSilent(samples) } });
     return null;

@@ -7,7 +7,8 @@ import {
   type VoiceRecording,
 } from '../../domain/recording';
 import type { AppContext } from '../app-context';
-import { discardDraft, runSaveTask } from '../storage-task';
+import { deleteDraftFile } from '../delete-draft-file';
+import { runSaveTask } from '../storage-task';
 
 /** Replaces any earlier recording of the card. On failure, that one and the draft are kept. */
 export function saveRecording(
@@ -16,14 +17,14 @@ export function saveRecording(
   draft: DraftRecording,
 ): Promise<Problem | null> {
   return runSaveTask(context, async () => {
-    await writeRecording(context, cardId, draft);
+    await writeRecordingInQueue(context, cardId, draft);
     await context.services.files.deleteFile(getCorruptRecordingPath(cardId)).catch(console.warn);
-    discardDraft(context, draft);
+    deleteDraftFile(context, draft);
   });
 }
 
-/** Writes the file and its index entry. The caller holds the storage queue. */
-export async function writeRecording(
+/** Writes the file and its index entry. */
+export async function writeRecordingInQueue(
   context: AppContext,
   cardId: string,
   draft: DraftRecording,
