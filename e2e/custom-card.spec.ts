@@ -42,7 +42,7 @@ test('adds a card from a rotated JPEG, and shows and plays it after a reload', a
   await app.pickPhoto('Choose a photo', await createRotatedJpeg());
   await expect(app.getButton('Change photo')).toBeVisible();
   await app.press('Record your voice');
-  await app.recordTake(1500);
+  await app.recordVoice(1500);
   await app.press('Use this recording');
   await app.press('Add card');
   await expect(page.getByText('“Aaron” is ready')).toBeVisible();

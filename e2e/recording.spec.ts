@@ -9,7 +9,7 @@ async function recordBall(page: Page) {
   await app.press('Things');
   await app.press('Record your voice');
   await app.passGate();
-  await app.recordTake(2000);
+  await app.recordVoice(2000);
   playedClips.length = 0;
   await app.press('Save');
   await expect.poll(() => playedClips).toEqual(['recording', 'sounds/ball']);

@@ -88,7 +88,7 @@ export class PreviewDriver {
     await this.page.getByTestId('card').tap();
   }
 
-  async recordTake(durationMs: number) {
+  async recordVoice(durationMs: number) {
     await this.press(this.messages.recorder.record);
     await expect(this.getButton(this.messages.common.stop)).toBeVisible();
     await this.page.waitForTimeout(durationMs);

@@ -63,7 +63,7 @@ export const customCardTour: Tour = async (app, inspect) => {
   await app.pickPhoto(cardForm.choosePhoto, await createPhoto());
   await app.getButton(card.changePhoto).waitFor();
   await app.press(viewer.record);
-  await app.recordTake(1500);
+  await app.recordVoice(1500);
   await inspect('add-card-recorder');
   await app.press(new RegExp(`^(${recorder.useRecording}|${recorder.saveAnyway})$`));
   await inspect('add-card-filled');

@@ -51,17 +51,17 @@ export const recorderProblemTour: Tour = async (app, inspect) => {
   await interruptPage(page);
   await inspectMessage('interrupted', problems.recordingInterrupted);
 
-  // A stopped clock makes the take shorter than any real one.
+  // A stopped clock makes the recording shorter than any real one.
   await page.clock.setFixedTime(Date.now());
-  await app.recordTake(0);
+  await app.recordVoice(0);
   await page.clock.setSystemTime(Date.now());
   await inspectMessage('too-short', problems.tooShort);
 
   for (const [fault, action, message] of [
     ['permissionDenied', pressRecord, problems.permissionDenied],
     ['microphoneBusy', pressRecord, problems.microphoneUnavailable],
-    ['recorderEmpty', () => app.recordTake(500), problems.recordingFailed],
-    ['microphoneSilent', () => app.recordTake(800), recorder.silent],
+    ['recorderEmpty', () => app.recordVoice(500), problems.recordingFailed],
+    ['microphoneSilent', () => app.recordVoice(800), recorder.silent],
   ] as const) {
     await runWithFault(page, fault, async () => {
       await action();
@@ -70,7 +70,7 @@ export const recorderProblemTour: Tour = async (app, inspect) => {
     await inspect(`recorder-${fault}`);
   }
 
-  await app.recordTake(1500);
+  await app.recordVoice(1500);
   for (const [fault, message] of [
     ['diskFull', problems.diskFull],
     ['writeFailure', problems.saveFailed],

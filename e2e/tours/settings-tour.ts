@@ -40,7 +40,7 @@ export const recordingsTour: Tour = async (app, inspect) => {
   await app.press(matchLabel(getDeckTitle(app, 'numbers')));
 
   for (let count = 0; count < 3; count += 1) {
-    await app.recordTake(1200);
+    await app.recordVoice(1200);
     if (count === 2) await inspect('record-deck');
     await app.press(new RegExp(`^(${recorder.saveAndNext}|${recorder.saveAnyway})$`));
     await app.page.getByText(common.formatPosition(count + 2, 10)).waitFor();

@@ -36,16 +36,28 @@ export async function deleteFileSafely(files: FileStore, path: string): Promise<
   await files.deleteFile(path);
 }
 
-/** Cleans up after each unfinished write in `directory`, and returns the resulting paths. */
-export async function recoverDirectory(files: FileStore, directory: string): Promise<string[]> {
+export interface RecoveredDirectory {
+  paths: string[];
+  /** The files whose write was unfinished, so their records may describe the other version. */
+  recoveredPaths: Set<string>;
+}
+
+/** Cleans up after each unfinished write in `directory`. */
+export async function recoverDirectory(
+  files: FileStore,
+  directory: string,
+): Promise<RecoveredDirectory> {
   const paths = await files.listFiles(directory);
-  const leftoverPaths = paths.filter(
-    (path) => path.endsWith(TEMPORARY_SUFFIX) || path.endsWith(BACKUP_SUFFIX),
+  const recoveredPaths = new Set(
+    paths
+      .filter((path) => path.endsWith(TEMPORARY_SUFFIX) || path.endsWith(BACKUP_SUFFIX))
+      .map((path) => path.slice(0, path.lastIndexOf('.'))),
   );
-  for (const path of leftoverPaths) {
-    await recoverFile(files, path.slice(0, path.lastIndexOf('.'))).catch(console.warn);
-  }
-  return leftoverPaths.length > 0 ? files.listFiles(directory) : paths;
+  for (const path of recoveredPaths) await recoverFile(files, path).catch(console.warn);
+  return {
+    paths: recoveredPaths.size > 0 ? await files.listFiles(directory) : paths,
+    recoveredPaths,
+  };
 }
 
 /** Every stored file is named `<directory>/<cardId>.<suffixes>`. */

@@ -10,7 +10,7 @@ it('keeps the peak of each meter bar, and fills a bar that had no sample', () =>
   expect(calculateMeterLevels(samples)).toEqual([0.5, 0, 1]);
 });
 
-it('does not report a take with one audible sample as silent', () => {
+it('does not report a recording with one audible sample as silent', () => {
   const samples = [-160, -25, -160].map((levelDb, index) => ({ elapsedMs: index * 50, levelDb }));
   expect(isSilent(samples)).toBe(false);
 });

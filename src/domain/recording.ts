@@ -11,7 +11,7 @@ export interface VoiceRecording {
   cardId: string;
   /** Relative to the document directory, which iOS moves on an update. */
   fileUri: string;
-  /** 0 when the entry was rebuilt from a file whose header has no duration. */
+  /** 0 when the entry was rebuilt from a file whose duration could not be read. */
   durationMs: number;
   /** ISO 8601. */
   createdAt: string;

@@ -12,7 +12,7 @@ import {
   toggleSwitch,
   typeText,
 } from '../drivers/app-driver';
-import { goBack, openCard, openCards, recordTake } from '../drivers/parent-driver';
+import { goBack, openCard, openCards, recordVoice } from '../drivers/parent-driver';
 import { getShownPhotoUri, getShownWord } from '../drivers/viewer-driver';
 import { FakeDevice } from '../fakes/fake-device';
 
@@ -71,7 +71,7 @@ describe('the card grid', () => {
     await launchApp();
     await openCard('dog');
     await pressButton('Record your voice');
-    await recordTake(1000);
+    await recordVoice(1000);
     await pressButton('Save');
     await goBack();
     expect(getButton('dog, In your voice')).toBeOnTheScreen();

@@ -9,7 +9,7 @@ import {
   selectOption,
   typeText,
 } from '../drivers/app-driver';
-import { goBack, openCard, openCards, openSettings, recordTake } from '../drivers/parent-driver';
+import { goBack, openCard, openCards, openSettings, recordVoice } from '../drivers/parent-driver';
 import { getShownPhotoUri, getShownWord } from '../drivers/viewer-driver';
 import { FakeDevice } from '../fakes/fake-device';
 
@@ -25,7 +25,7 @@ async function fillForm(word: string, device = new FakeDevice()) {
   await typeText('Word in English', word);
   await pressButton('Choose a photo');
   await pressButton('Record your voice');
-  await recordTake(1000);
+  await recordVoice(1000);
   await pressButton('Use this recording');
   return device;
 }
@@ -42,7 +42,7 @@ describe('adding a card', () => {
     await pressButton('Things');
     expect(getShownWord()).toBe('Grandma');
     expect(String(disk.readUri(getShownPhotoUri()))).toBe('pick-1');
-    expect(audio.takePlayedClips()).toEqual(['take-1']);
+    expect(audio.takePlayedClips()).toEqual(['capture-1']);
   });
 
   it('sorts it into the Dictionary', async () => {

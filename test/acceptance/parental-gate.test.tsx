@@ -8,7 +8,7 @@ import {
   pressButton,
   setAppStatus,
 } from '../drivers/app-driver';
-import { answerGate, goBack, openSettings, passGate, recordTake } from '../drivers/parent-driver';
+import { answerGate, goBack, openSettings, passGate, recordVoice } from '../drivers/parent-driver';
 import { getShownWord, swipeCard } from '../drivers/viewer-driver';
 import { FakeDevice } from '../fakes/fake-device';
 
@@ -130,7 +130,7 @@ describe('time in the background', () => {
   it('keeps an unsaved recording behind the gate', async () => {
     const device = await leaveSettingsForAnimals();
     await pressButton('Record your voice');
-    await recordTake(1000);
+    await recordVoice(1000);
     await spendTimeInBackground(device, 300_000);
     expect(findButton('Save')).toBeNull();
     await passGate();
@@ -159,7 +159,7 @@ describe('the record button', () => {
     await leaveSettingsForAnimals();
     await pressButton('Record your voice');
     await advanceTime(120_000);
-    await recordTake(1000);
+    await recordVoice(1000);
     await pressButton('Save');
     await swipeCard('left');
     await pressButton('Record your voice');

@@ -8,7 +8,7 @@ import {
   pressDialogButton,
   setAppStatus,
 } from '../drivers/app-driver';
-import { passGate, recordTake } from '../drivers/parent-driver';
+import { passGate, recordVoice } from '../drivers/parent-driver';
 import { hasRecordingIndicator } from '../drivers/viewer-driver';
 import { FakeDevice } from '../fakes/fake-device';
 import { readM4aLabel } from '../fakes/m4a';
@@ -30,8 +30,8 @@ describe('recording', () => {
   it('asks for the permission at the first Record press only', async () => {
     const { microphone } = await openRecorder();
     expect(microphone.permissionRequestCount).toBe(0);
-    await recordTake(1000);
-    await recordTake(1000);
+    await recordVoice(1000);
+    await recordVoice(1000);
     expect(microphone.permissionRequestCount).toBe(1);
   });
 
@@ -50,25 +50,25 @@ describe('recording', () => {
     expect(getButton('Save')).toBeEnabled();
   });
 
-  it('discards a take under 300 ms', async () => {
+  it('discards a recording under 300 ms', async () => {
     const { disk } = await openRecorder();
-    await recordTake(299);
+    await recordVoice(299);
     expect(screen.getByText('Too short — try again')).toBeOnTheScreen();
     expect(disk.temporaryFiles.size).toBe(0);
   });
 
-  it('keeps the previous take when the next is too short', async () => {
+  it('keeps the previous recording when the next is too short', async () => {
     const { audio } = await openRecorder();
-    await recordTake(1000);
-    await recordTake(100);
+    await recordVoice(1000);
+    await recordVoice(100);
     await pressButton('Play');
-    expect(audio.takePlayedClips()).toEqual(['take-1']);
+    expect(audio.takePlayedClips()).toEqual(['capture-1']);
   });
 
-  it('warns before a silent take is saved', async () => {
+  it('warns before a silent recording is saved', async () => {
     const { microphone } = await openRecorder();
     microphone.levelDb = -70;
-    await recordTake(1000);
+    await recordVoice(1000);
     expect(screen.getByText(/We didn’t hear anything/)).toBeOnTheScreen();
     expect(getButton('Save anyway')).toBeEnabled();
   });
@@ -78,7 +78,7 @@ describe('recording', () => {
     expect(screen.getByText(/^Say only the letter/)).toBeOnTheScreen();
   });
 
-  it('plays the saved recording when there is no new take', async () => {
+  it('plays the saved recording when there is no new recording', async () => {
     const { audio } = await openRecorder(new FakeDevice().storeRecording('dog'));
     await pressButton('Play');
     expect(audio.takePlayedClips()).toEqual(['recording-dog']);
@@ -88,7 +88,7 @@ describe('recording', () => {
 describe('saving and deleting', () => {
   it('stores the file and an index entry with a relative path', async () => {
     const { disk } = await openRecorder();
-    await recordTake(2000);
+    await recordVoice(2000);
     await pressButton('Save');
     expect(disk.listPaths()).toEqual(['recordings/dog.m4a']);
     expect(disk.readJson('recordingIndex')).toEqual([
@@ -103,37 +103,37 @@ describe('saving and deleting', () => {
 
   it('plays the new audio, then the card’s sound, after a replacement', async () => {
     const { audio } = await openRecorder(new FakeDevice().storeRecording('dog'));
-    await recordTake(1000);
+    await recordVoice(1000);
     await pressButton('Save');
     await advanceTime(5000);
-    expect(audio.takePlayedClips()).toEqual(['take-1', 'sounds/dog']);
+    expect(audio.takePlayedClips()).toEqual(['capture-1', 'sounds/dog']);
   });
 
   it('keeps the previous recording when the disk is full', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const device = await openRecorder(new FakeDevice().storeRecording('dog'));
-    await recordTake(1000);
+    await recordVoice(1000);
     device.disk.isFull = true;
     await pressButton('Save');
     expect(screen.getByText('Not enough space to save')).toBeOnTheScreen();
     expect(readStoredLabel(device)).toBe('recording-dog');
   });
 
-  it('saves the same take on a second attempt after a failure', async () => {
+  it('saves the same recording on a second attempt after a failure', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const device = await openRecorder();
-    await recordTake(1000);
+    await recordVoice(1000);
     device.disk.selectFault = ({ name }) => (name === 'moveFile' ? 'failure' : undefined);
     await pressButton('Save');
     expect(screen.getByText('That didn’t save. Please try again.')).toBeOnTheScreen();
     device.disk.selectFault = () => undefined;
     await pressButton('Save');
-    expect(readStoredLabel(device)).toBe('take-1');
+    expect(readStoredLabel(device)).toBe('capture-1');
   });
 
   it('removes the temporary file on Cancel', async () => {
     const { disk } = await openRecorder();
-    await recordTake(1000);
+    await recordVoice(1000);
     await pressButton('Cancel');
     expect(disk.temporaryFiles.size).toBe(0);
     expect(hasRecordingIndicator()).toBe(false);
@@ -146,9 +146,9 @@ describe('saving and deleting', () => {
     expect(readStoredLabel(device)).toBe('recording-dog');
   });
 
-  it('discards an unsaved take and keeps the saved recording', async () => {
+  it('discards an unsaved recording and keeps the saved recording', async () => {
     const { audio } = await openRecorder(new FakeDevice().storeRecording('dog'));
-    await recordTake(1000);
+    await recordVoice(1000);
     await pressButton('Discard');
     await pressButton('Play');
     expect(audio.takePlayedClips()).toEqual(['recording-dog']);
@@ -156,7 +156,7 @@ describe('saving and deleting', () => {
 });
 
 describe('the microphone', () => {
-  it('closes on Cancel during a take', async () => {
+  it('closes on Cancel during a recording', async () => {
     const { microphone } = await openRecorder();
     await pressButton('Record');
     await pressButton('Cancel');
@@ -219,11 +219,11 @@ describe('the microphone', () => {
     expect(screen.getByText(/isn’t connected, or another app/)).toBeOnTheScreen();
   });
 
-  it('reports a take that left no audio', async () => {
+  it('reports a recording that left no audio', async () => {
     jest.spyOn(console, 'warn').mockImplementation();
     const { microphone } = await openRecorder();
     microphone.isFileEmpty = true;
-    await recordTake(2000);
+    await recordVoice(2000);
     expect(screen.getByText('That didn’t record. Please try again.')).toBeOnTheScreen();
   });
 });

@@ -9,7 +9,7 @@ import {
   pressDialogButton,
   setAppStatus,
 } from '../drivers/app-driver';
-import { goBack, openSettings, passGate, recordTake } from '../drivers/parent-driver';
+import { goBack, openSettings, passGate, recordVoice } from '../drivers/parent-driver';
 import { hasRecordingIndicator } from '../drivers/viewer-driver';
 import { FakeDevice } from '../fakes/fake-device';
 
@@ -147,7 +147,7 @@ describe('Record a deck', () => {
 
   it('takes three taps a card', async () => {
     const { disk } = await openNumbers();
-    await recordTake(1000);
+    await recordVoice(1000);
     await pressButton('Save and next');
     expect(disk.listPaths()).toEqual(['recordings/number-1.m4a']);
     expect(screen.getByText('2 of 10')).toBeOnTheScreen();
@@ -159,9 +159,9 @@ describe('Record a deck', () => {
     expect(screen.getByText('two')).toBeOnTheScreen();
   });
 
-  it('does not carry a take over to the next card on Skip', async () => {
+  it('does not carry a recording over to the next card on Skip', async () => {
     await openNumbers();
-    await recordTake(1000);
+    await recordVoice(1000);
     await pressButton('Skip');
     expect(screen.getByText('two')).toBeOnTheScreen();
     expect(getButton('Save and next')).toBeDisabled();
@@ -169,7 +169,7 @@ describe('Record a deck', () => {
 
   it('keeps what was saved when the parent leaves midway', async () => {
     await openNumbers();
-    await recordTake(1000);
+    await recordVoice(1000);
     await pressButton('Save and next');
     await pressButton('Done');
     await goBack(2);
@@ -179,7 +179,7 @@ describe('Record a deck', () => {
 
   it('asks before Done discards an unsaved recording', async () => {
     await openNumbers();
-    await recordTake(1000);
+    await recordVoice(1000);
     await pressButton('Done');
     await pressDialogButton('Cancel');
     expect(getButton('Save and next')).toBeEnabled();

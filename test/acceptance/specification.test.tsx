@@ -10,7 +10,7 @@ import {
   selectOption,
   toggleSwitch,
 } from '../drivers/app-driver';
-import { goBack, openSettings, passGate, recordTake } from '../drivers/parent-driver';
+import { goBack, openSettings, passGate, recordVoice } from '../drivers/parent-driver';
 import {
   collectWords,
   getShownWord,
@@ -35,7 +35,7 @@ async function openBallRecorder(device = new FakeDevice()) {
 
 async function recordBall() {
   const device = await openBallRecorder();
-  await recordTake(2000);
+  await recordVoice(2000);
   await pressButton('Save');
   await advanceTime(5000);
   device.audio.takePlayedClips();
@@ -80,7 +80,7 @@ describe('acceptance checks', () => {
     const { audio } = await recordBall();
     expect(hasRecordingIndicator()).toBe(true);
     await tapCard();
-    expect(audio.takePlayedClips()).toEqual(['take-1']);
+    expect(audio.takePlayedClips()).toEqual(['capture-1']);
   });
 
   it('5: leaves the built-in voice and effect on other cards', async () => {
@@ -111,7 +111,7 @@ describe('acceptance checks', () => {
     await goBack();
     await pressButton('Cosas');
     expect(getShownWord()).toBe('pelota');
-    expect(audio.takePlayedClips()).toEqual(['take-1']);
+    expect(audio.takePlayedClips()).toEqual(['capture-1']);
   });
 
   it('7: orders the Dictionary by the Spanish words after a change to Spanish', async () => {

@@ -10,6 +10,7 @@ import {
 } from '../drivers/app-driver';
 import { goBack } from '../drivers/parent-driver';
 import { dragCard, getShownWord, sendTouch, swipeCard, tapCard } from '../drivers/viewer-driver';
+import { FakeDevice } from '../fakes/fake-device';
 
 const PALM = { id: 7, x: 80, y: 600 };
 
@@ -103,6 +104,13 @@ describe('navigation', () => {
     await launchApp();
     await pressAtOnce(['Animals', 'Food']);
     expect(countViewers()).toBe(1);
+  });
+
+  it('navigates once when Back and the record button are pressed at once', async () => {
+    await launchApp(new FakeDevice().storeSettings({ showRecordButton: true }));
+    await pressButton('Animals');
+    await pressAtOnce(['Back', 'Record your voice']);
+    expect(getButton('Parent settings')).toBeOnTheScreen();
   });
 
   it('opens a deck again after returning to Home', async () => {

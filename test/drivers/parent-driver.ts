@@ -19,7 +19,7 @@ export async function goBack(screenCount = 1) {
   for (let count = 0; count < screenCount; count += 1) await pressButton(/^(Back|Atrás)$/);
 }
 
-export async function recordTake(durationMs: number) {
+export async function recordVoice(durationMs: number) {
   await pressButton('Record');
   await advanceTime(durationMs);
   await pressButton('Stop');

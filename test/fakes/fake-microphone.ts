@@ -2,7 +2,7 @@ import type { CaptureOptions, CaptureResult, Microphone } from '../../src/servic
 import type { FakeDisk } from './fake-disk';
 import { createM4a } from './m4a';
 
-/** Writes recordings labelled `take-1`, `take-2` and so on. */
+/** Writes recordings labelled `capture-1`, `capture-2` and so on. */
 export class FakeMicrophone implements Microphone {
   isConnected = true;
   isBusy = false;
@@ -15,7 +15,7 @@ export class FakeMicrophone implements Microphone {
   answerPermissionPrompt = async () => true;
   /** Simulates an incoming call. */
   interruptCapture: () => void = () => undefined;
-  private takeCount = 0;
+  private captureCount = 0;
 
   constructor(private readonly disk: FakeDisk) {}
 
@@ -48,16 +48,16 @@ export class FakeMicrophone implements Microphone {
     const result = stopRequest.then((isAborted): CaptureResult => {
       clearInterval(timer);
       this.isOpen = false;
-      return isAborted ? { status: 'interrupted' } : this.writeTake(Date.now() - startedAt);
+      return isAborted ? { status: 'interrupted' } : this.writeCapture(Date.now() - startedAt);
     });
     this.interruptCapture = () => requestStop(true);
     return { result, stop: () => requestStop(false), abort: this.interruptCapture };
   };
 
-  private writeTake(durationMs: number): CaptureResult {
+  private writeCapture(durationMs: number): CaptureResult {
     if (this.isFileEmpty) return { status: 'empty', durationMs };
-    this.takeCount += 1;
-    const uri = this.disk.writeTemporaryFile(createM4a(durationMs, `take-${this.takeCount}`));
+    this.captureCount += 1;
+    const uri = this.disk.writeTemporaryFile(createM4a(durationMs, `capture-${this.captureCount}`));
     return { status: 'completed', uri, durationMs };
   }
 }

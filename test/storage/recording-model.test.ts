@@ -32,26 +32,30 @@ const stepArbitrary = fc.record({
 
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** Tracks the takes that each card may hold. An unconfirmed change allows the old and the new. */
+/** Tracks the recordings that each card may hold. An unconfirmed change allows the old and the new. */
 class Simulation {
   private readonly device = new FakeDevice();
-  private readonly allowedTakes = new Map(
+  private readonly allowedLabels = new Map(
     CARD_IDS.map((cardId): [string, (string | undefined)[]] => [cardId, [undefined]]),
   );
   private context!: AppContext;
-  private takeCount = 0;
+  private captureCount = 0;
 
   async runStep({ kind, cardId, plan }: Step) {
     vi.advanceTimersByTime(1000);
     if (kind === 'save') {
-      this.takeCount += 1;
-      const take = `take-${this.takeCount}`;
-      const draft = createDraftRecording(this.device, take);
-      this.allowTake([cardId], take, await this.run(plan, (c) => saveRecording(c, cardId, draft)));
+      this.captureCount += 1;
+      const label = `capture-${this.captureCount}`;
+      const draft = createDraftRecording(this.device, label);
+      this.allowLabel(
+        [cardId],
+        label,
+        await this.run(plan, (c) => saveRecording(c, cardId, draft)),
+      );
     } else if (kind === 'delete') {
-      this.allowTake([cardId], undefined, await this.run(plan, (c) => deleteRecording(c, cardId)));
+      this.allowLabel([cardId], undefined, await this.run(plan, (c) => deleteRecording(c, cardId)));
     } else if (kind === 'deleteAll') {
-      this.allowTake(CARD_IDS, undefined, await this.run(plan, deleteAllRecordings));
+      this.allowLabel(CARD_IDS, undefined, await this.run(plan, deleteAllRecordings));
     } else if (kind === 'damageIndex') {
       this.device.disk.values.set('recordingIndex', '[{"cardId"');
     } else if (kind === 'restart') {
@@ -61,13 +65,13 @@ class Simulation {
     }
   }
 
-  /** After a clean start, each card holds an allowed take, and from then on only that one. */
+  /** After a clean start, each card holds an allowed recording, and from then on only that one. */
   async verify() {
     await this.restart();
     const cards = describeCards(this.device, this.context);
     for (const cardId of CARD_IDS) {
-      expect(this.allowedTakes.get(cardId)).toContain(cards[cardId]?.voice);
-      this.allowedTakes.set(cardId, [cards[cardId]?.voice]);
+      expect(this.allowedLabels.get(cardId)).toContain(cards[cardId]?.voice);
+      this.allowedLabels.set(cardId, [cards[cardId]?.voice]);
     }
   }
 
@@ -83,10 +87,10 @@ class Simulation {
     return result === null;
   }
 
-  private allowTake(cardIds: string[], take: string | undefined, isConfirmed: boolean) {
+  private allowLabel(cardIds: string[], label: string | undefined, isConfirmed: boolean) {
     for (const cardId of cardIds) {
-      const earlierTakes = isConfirmed ? [] : this.allowedTakes.get(cardId)!;
-      this.allowedTakes.set(cardId, [...earlierTakes, take]);
+      const earlierLabels = isConfirmed ? [] : this.allowedLabels.get(cardId)!;
+      this.allowedLabels.set(cardId, [...earlierLabels, label]);
     }
   }
 }

@@ -19,6 +19,7 @@ export function ChipList<Item>(props: ChipListProps<Item>): ReactElement {
   return (
     <ScrollView
       horizontal
+      tabIndex={0}
       role="radiogroup"
       aria-label={props.label}
       keyboardShouldPersistTaps="handled"

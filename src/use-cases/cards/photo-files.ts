@@ -37,7 +37,7 @@ export async function deleteCardPhotosInQueue(context: AppContext, cardId: strin
 export async function deleteSupersededPhotosInQueue(context: AppContext): Promise<void> {
   const { files } = context.services;
   const library = context.stores.library.getState();
-  const paths = new Set(await recoverDirectory(files, PHOTOS_DIRECTORY));
+  const paths = new Set((await recoverDirectory(files, PHOTOS_DIRECTORY)).paths);
   for (const path of paths) {
     const card = library.cardsById.get(getCardIdFromPath(path));
     const photo = card && findStoredPhoto(library, card);

@@ -12,7 +12,7 @@ import type { AppContext } from '../app-context';
 /** Makes the index match the files, which are the source of truth. */
 export async function reconcileRecordingsInQueue(context: AppContext): Promise<void> {
   const { repositories, services, stores } = context;
-  const paths = await recoverDirectory(services.files, RECORDINGS_DIRECTORY);
+  const { paths, recoveredPaths } = await recoverDirectory(services.files, RECORDINGS_DIRECTORY);
   const storedEntries = await repositories.recordingIndex.read().catch(console.warn);
   const stored = buildRecordingState(storedEntries ?? []).recordings;
   const { cardsById } = stores.library.getState();
@@ -20,10 +20,11 @@ export async function reconcileRecordingsInQueue(context: AppContext): Promise<v
   const entries: VoiceRecording[] = [];
   for (const path of paths) {
     const cardId = getCardIdFromPath(path);
-    const isKnownCard = cardsById.has(cardId) || stored.has(cardId);
-    if (isKnownCard && path === getRecordingPath(cardId)) {
-      entries.push(await resolveEntry(services.files, cardId, stored.get(cardId)));
-    }
+    const storedEntry = stored.get(cardId);
+    const isKnownCard = cardsById.has(cardId) || storedEntry !== undefined;
+    if (path !== getRecordingPath(cardId) || !isKnownCard) continue;
+    const isCurrent = storedEntry && storedEntry.durationMs > 0 && !recoveredPaths.has(path);
+    entries.push(isCurrent ? storedEntry : await readEntry(services.files, cardId));
   }
   stores.recordings.setState(buildRecordingState(entries));
 
@@ -32,27 +33,15 @@ export async function reconcileRecordingsInQueue(context: AppContext): Promise<v
   if (storedEntries && hasChanged) await repositories.recordingIndex.update(() => entries);
 }
 
-/** Returns the stored entry, or one read from the file if that is missing or older than the file. */
-async function resolveEntry(
-  files: FileStore,
-  cardId: string,
-  storedEntry: VoiceRecording | undefined,
-): Promise<VoiceRecording> {
+/** A failed read still gives an entry, with a duration of 0, which the next start reads again. */
+async function readEntry(files: FileStore, cardId: string): Promise<VoiceRecording> {
   const fileUri = getRecordingPath(cardId);
-  try {
-    const modifiedAt = Math.floor(await files.getModifiedAt(fileUri));
-    if (storedEntry && modifiedAt <= Date.parse(storedEntry.createdAt)) return storedEntry;
-
-    const durationMs = parseM4aDurationMs(await files.readBytes(fileUri));
-    return {
-      cardId,
-      fileUri,
-      durationMs: durationMs ?? storedEntry?.durationMs ?? 0,
-      createdAt: new Date(modifiedAt).toISOString(),
-    };
-  } catch (error) {
-    console.warn(error);
-    // The epoch date makes the next start read the file again.
-    return storedEntry ?? { cardId, fileUri, durationMs: 0, createdAt: new Date(0).toISOString() };
-  }
+  const modifiedAt = await files.getModifiedAt(fileUri).catch(() => Date.now());
+  const durationMs = await files.readBytes(fileUri).then(parseM4aDurationMs, () => null);
+  return {
+    cardId,
+    fileUri,
+    durationMs: durationMs ?? 0,
+    createdAt: new Date(modifiedAt).toISOString(),
+  };
 }

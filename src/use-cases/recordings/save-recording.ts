@@ -34,7 +34,6 @@ export async function writeRecordingInQueue(
     sourceUri: draft.uri,
     path: fileUri,
     commit: () =>
-      // Dated after the file is written: a file newer than its entry marks the entry as stale.
       addIndexEntry(context, {
         cardId,
         fileUri,
