@@ -55,7 +55,7 @@ export const en = {
     formatAnswer: (answer: string): string => `Your answer: ${answer || 'empty'}`,
     lockoutTitle: 'Let’s take a break',
     formatLockout: (seconds: number): string =>
-      `Three wrong answers. Try again in ${seconds}\u00A0s.`,
+      `Three wrong answers.\nTry again in ${seconds}\u00A0s.`,
   },
   settings: {
     title: 'Settings',

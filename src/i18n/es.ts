@@ -53,7 +53,7 @@ export const es: Messages = {
     backspace: 'Borrar el último dígito',
     formatAnswer: (answer) => `Tu respuesta: ${answer || 'vacía'}`,
     lockoutTitle: 'Hagamos una pausa',
-    formatLockout: (seconds) => `Tres respuestas incorrectas. Inténtalo en ${seconds}\u00A0s.`,
+    formatLockout: (seconds) => `Tres respuestas incorrectas.\nInténtalo en ${seconds}\u00A0s.`,
   },
   settings: {
     title: 'Ajustes',
