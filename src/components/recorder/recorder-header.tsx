@@ -14,7 +14,7 @@ interface RecorderHeaderProps {
 export function RecorderHeader(props: RecorderHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={[styles.side, styles.leading]}>
         <ActionButton variant="text" label={props.closeLabel} onPress={props.onClose} />
       </View>
       <ParentText role="heading" variant="title" isCentered style={styles.title}>
@@ -26,8 +26,15 @@ export function RecorderHeader(props: RecorderHeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', flexDirection: 'row', gap: spacing.sm },
-  side: { alignItems: 'flex-start', flexGrow: 1, minWidth: 76 },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    justifyContent: 'space-between',
+  },
+  // Equal sides center the title, until large text needs the room.
+  side: { minWidth: 76 },
+  leading: { alignItems: 'flex-start' },
   trailing: { alignItems: 'flex-end' },
   title: { flexShrink: 1 },
 });
