@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { cardsTour, customCardTour } from './cards-tour';
 import { childTour } from './child-tour';
+import { limitsTour } from './limits-tour';
 import { recorderProblemTour, recorderTour } from './recorder-tour';
 import { recordingsTour, settingsTour } from './settings-tour';
 
@@ -12,6 +13,7 @@ export const TOURS = Object.entries({
   recordingsTour,
   cardsTour,
   customCardTour,
+  limitsTour,
 });
 
 /** Waits for the images to load and for a dialog to fade in. */
